@@ -1,0 +1,20 @@
+import type { NumberToken } from './findNumberTokens';
+import { SCALE_SUFFIXES } from './scaleSuffixes';
+import { matchAt } from '../../text/matchAt';
+import { findSymbolAfter } from '../symbol/findAdjacentSymbol';
+
+/** Extends `token` over the multiplier or minor unit that follows it, such as the `k` of `65k`. */
+export function attachScaleSuffix(
+  text: string,
+  token: NumberToken,
+  currencyHint?: string
+): NumberToken {
+  for (const scaleSuffix of SCALE_SUFFIXES) {
+    const match = matchAt(scaleSuffix.pattern, text, token.start);
+    // With a matching hint, K is the kyat and P is the rouble.
+    if (match && !findSymbolAfter(text, token.end, currencyHint)) {
+      return { ...token, end: token.start + match[0].length, scaleSuffix };
+    }
+  }
+  return token;
+}

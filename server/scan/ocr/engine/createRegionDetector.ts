@@ -1,0 +1,60 @@
+import { type InferenceSession, Tensor } from 'onnxruntime-node';
+import { type Box, DetectionService, Image, type OrtModule } from 'paddleocr';
+import sharp from 'sharp';
+
+import type { RgbImage } from '../OcrPage';
+import { MAX_DETECTION_SCALE, MAX_REGION_COUNT } from './engineSettings';
+import { orientRegion, type Point, type Region } from './geometry';
+
+/** Finds the lines of text in `photo`, which it scales to about `pixelCount` pixels. */
+export type RegionDetector = (photo: RgbImage, pixelCount: number) => Promise<Region[]>;
+
+/** The model takes side lengths that are multiples of its stride. */
+const MODEL_STRIDE = 32;
+const MAX_SIDE_LENGTH = 100 * MODEL_STRIDE;
+
+export function createRegionDetector(session: InferenceSession): RegionDetector {
+  const service = new DetectionService({ Tensor } as OrtModule, session, {
+    channelOrder: 'bgr',
+    maxSideLength: MAX_SIDE_LENGTH,
+    maxCandidates: MAX_REGION_COUNT,
+    boxScoreThreshold: 0.5,
+    unclipRatio: 1.6,
+  });
+
+  return async ({ data, ...size }, pixelCount) => {
+    const scale = Math.min(MAX_DETECTION_SCALE, Math.sqrt(pixelCount / (size.width * size.height)));
+    const width = roundSideLength(size.width * scale);
+    const height = roundSideLength(size.height * scale);
+    const pixels = await sharp(data, { raw: { ...size, channels: 3 } })
+      .resize(width, height, { fit: 'fill' })
+      .toBuffer();
+    const boxes = await service.run(new Image(width, height, 3, pixels));
+    const boxScale = { x: size.width / width, y: size.height / height };
+    return boxes.flatMap((box) => createRegion(box, boxScale) ?? []);
+  };
+}
+
+function roundSideLength(length: number): number {
+  return Math.min(MAX_SIDE_LENGTH, Math.max(1, Math.round(length / MODEL_STRIDE)) * MODEL_STRIDE);
+}
+
+function createRegion({ points }: Box, scale: Point): Region | undefined {
+  if (!points) return undefined;
+  const [topLeft, topRight, bottomRight, bottomLeft] = points;
+  const getMidpoint = (first: Point, second: Point): Point => ({
+    x: ((first.x + second.x) / 2) * scale.x,
+    y: ((first.y + second.y) / 2) * scale.y,
+  });
+  const left = getMidpoint(topLeft, bottomLeft);
+  const right = getMidpoint(topRight, bottomRight);
+  const top = getMidpoint(topLeft, topRight);
+  const bottom = getMidpoint(bottomLeft, bottomRight);
+  const region = {
+    center: { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 },
+    width: Math.hypot(right.x - left.x, right.y - left.y),
+    height: Math.hypot(bottom.x - top.x, bottom.y - top.y),
+    angle: Math.atan2(right.y - left.y, right.x - left.x),
+  };
+  return orientRegion(region, 0);
+}

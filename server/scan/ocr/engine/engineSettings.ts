@@ -1,0 +1,21 @@
+/** A larger photo is downscaled when it is decoded. The app uploads at most 1600 × 1600. */
+export const MAX_PHOTO_PIXEL_COUNT = 4_000_000;
+
+/** Detection time is proportional to the pixel count of its input. */
+export const DETECTION_PIXEL_COUNT = 600_000;
+export const MAX_DETECTION_SCALE = 2;
+/** The detector misses or splits very tall glyphs, so a sparse page gets a second, coarse pass. */
+export const COARSE_DETECTION_PIXEL_COUNT = 50_000;
+export const MAX_SPARSE_REGION_COUNT = 30;
+/** A large region's shorter side is at least this share of the photo's shorter side. */
+export const MIN_LARGE_REGION_SHARE = 0.12;
+/** Bounds the recognition time of a page of dense print. */
+export const MAX_REGION_COUNT = 400;
+
+/** A region of at least this aspect ratio holds several characters and has a direction. */
+export const MIN_LINE_ELONGATION = 2;
+/** A page whose mean confidence is lower is also tried upside down. */
+export const MIN_UPRIGHT_CONFIDENCE = 0.9;
+export const ORIENTATION_SAMPLE_COUNT = 12;
+/** Another orientation replaces the first when its mean confidence is higher by this margin. */
+export const ORIENTATION_CONFIDENCE_MARGIN = 0.05;

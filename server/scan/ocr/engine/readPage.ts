@@ -1,0 +1,48 @@
+import type { BoundingBox } from '@core/api/scan';
+
+import type { OcrPage, RgbImage } from '../OcrPage';
+import { findTextRegions } from './findTextRegions';
+import { type Region, rotatePoint, type Size } from './geometry';
+import type { OcrModels } from './loadOcrModels';
+import { readUprightText } from './readUprightText';
+import { sampleRegion } from './sampleRegion';
+
+export async function readPage(photo: RgbImage, models: OcrModels): Promise<OcrPage> {
+  const regions = await findTextRegions(photo, models);
+  const { pageAngle, lines } = await readUprightText(regions, (region) =>
+    models.recognizeRegion(photo, region)
+  );
+  return {
+    blocks: lines.map(({ region, ...line }) => ({ ...line, box: mapToPage(region, pageAngle) })),
+    cropRegion: (box) => sampleRegion(photo, mapToPhoto(box, pageAngle), box),
+    recognizeLine: (image) =>
+      models.recognizeRegion(image, mapToPhoto({ ...image, x: 0, y: 0 }, 0)),
+    locateInPhoto: (box) => getRelativeBounds(mapToPhoto(box, pageAngle), photo),
+  };
+}
+
+function mapToPage({ center, width, height }: Region, pageAngle: number): BoundingBox {
+  const { x, y } = rotatePoint(center, -pageAngle);
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+function mapToPhoto({ x, y, width, height }: BoundingBox, pageAngle: number): Region {
+  const center = rotatePoint({ x: x + width / 2, y: y + height / 2 }, pageAngle);
+  return { center, width, height, angle: pageAngle };
+}
+
+function getRelativeBounds({ center, width, height, angle }: Region, photo: Size): BoundingBox {
+  const cosine = Math.abs(Math.cos(angle));
+  const sine = Math.abs(Math.sin(angle));
+  const halfWidth = (width * cosine + height * sine) / 2;
+  const halfHeight = (width * sine + height * cosine) / 2;
+  const clampFraction = (fraction: number): number => Math.min(Math.max(fraction, 0), 1);
+  const x = clampFraction((center.x - halfWidth) / photo.width);
+  const y = clampFraction((center.y - halfHeight) / photo.height);
+  return {
+    x,
+    y,
+    width: clampFraction((center.x + halfWidth) / photo.width) - x,
+    height: clampFraction((center.y + halfHeight) / photo.height) - y,
+  };
+}

@@ -6,8 +6,10 @@ const QUANTITY = '\\d{1,6}(?:[.,]\\d{1,3})?';
 const CLOCK = '\\d\\d?:\\d\\d';
 
 const MEASURE = `${QUANTITY}(?: ?(?:${MEASURE_UNITS.join('|')})|[gl])${WORD_END}`;
-/** A detached G or L after two decimals is a tax class, and before a number it is a size. */
-const SPACED_LETTER_MEASURE = `(?![1-9]\\d{0,5}[.,]\\d\\d )${QUANTITY} [gl]${WORD_END}(?! \\d{1,4}$)`;
+/** A detached G after two decimals is a tax class, and an L between two prices is a size. */
+const TAX_CLASS = '\\d{1,6}[.,]\\d\\d g';
+const SIZE_LIST = `(?<=\\b[smr] )${QUANTITY} l`;
+const SPACED_LETTER_MEASURE = `(?!${TAX_CLASS}|${SIZE_LIST})${QUANTITY} [gl]${WORD_END}`;
 const COUNT = `\\d{1,4}[${CJK_COUNTERS}]|\\d\\d?(?:月| ?[x×]${WORD_END})`;
 const DATE = '\\d{1,4}[-/]\\d\\d?[-/](?:20)?\\d\\d|\\d{1,4}\\.\\d\\d?\\.\\d{2,4}';
 const TIME = `${CLOCK}(?::\\d\\d| ?- ?${CLOCK})|\\d\\d?(?:[:.]\\d\\d)? ?(?:am|pm|uhr)${WORD_END}`;
@@ -26,7 +28,10 @@ const NON_PRICES = [
   INTERNATIONAL_PHONE_NUMBER,
   SERIAL_NUMBER,
 ];
-const NON_PRICE_PATTERN = new RegExp(`(?<!\\d[.,]?)(?:${NON_PRICES.join('|')})`, 'gi');
+const NON_PRICE_PATTERN = new RegExp(
+  `(?=[\\d(+#№n])(?<!\\d[.,]?)(?:${NON_PRICES.join('|')})`,
+  'gi'
+);
 
 /** Replaces the measures, counts, dates, times and phone numbers in `text` with as many spaces. */
 export function maskNonPrices(text: string): string {

@@ -1,0 +1,48 @@
+import type { PriceRole } from './roleKeywords';
+import type { PriceCandidate } from './tagPrice';
+import {
+  BARE_INTEGER_WEIGHT,
+  MAX_OTHER_PRICE_DISTANCE,
+  MAX_UNCONDITIONAL_PRICE_RATIO,
+  SECONDARY_ROLE_WEIGHT,
+} from './tagSettings';
+import { getBoxDistance } from '../boxes';
+
+const SECONDARY_ROLES: PriceRole[] = ['unit', 'former', 'extra'];
+/** Beside a member price, a "regular" price is what other shoppers pay. */
+const CONDITIONAL_PRICE_SUBSTITUTES: PriceRole[] = ['unconditional', 'current', 'former'];
+
+function getProminence({ box, role = 'current', isBareInteger }: PriceCandidate): number {
+  const roleWeight = SECONDARY_ROLES.includes(role) ? SECONDARY_ROLE_WEIGHT : 1;
+  return box.height * roleWeight * (isBareInteger ? BARE_INTEGER_WEIGHT : 1);
+}
+
+/** The largest print may advertise a price that not every shopper gets. */
+function findPayablePrice(headline: PriceCandidate, prices: PriceCandidate[]): PriceCandidate {
+  const maxAmount = headline.amount.times(MAX_UNCONDITIONAL_PRICE_RATIO);
+  const higherPrices = prices.filter(
+    ({ amount }) => amount.gt(headline.amount) && amount.lte(maxAmount)
+  );
+  const roles = headline.role === 'conditional' ? CONDITIONAL_PRICE_SUBSTITUTES : ['unconditional'];
+  const [substitute] = roles.flatMap((substituteRole) =>
+    higherPrices.filter(({ role = 'current' }) => role === substituteRole)
+  );
+  return substitute ?? headline;
+}
+
+/** Returns the prices of the most prominent tag: the payable one, then the others by prominence. */
+export function rankPrices(candidates: PriceCandidate[]): PriceCandidate[] {
+  const sorted = [...candidates].sort(
+    (first, second) => getProminence(second) - getProminence(first)
+  );
+  const [headline] = sorted;
+  if (!headline) return [];
+
+  const maxDistance = MAX_OTHER_PRICE_DISTANCE * headline.box.height;
+  const prices = sorted.filter(({ box }) => getBoxDistance(box, headline.box) <= maxDistance);
+  const payablePrice = findPayablePrice(headline, prices);
+  const otherPrices = prices.filter(
+    (price) => price !== payablePrice && (price === headline || price.role || !price.isBareInteger)
+  );
+  return [payablePrice, ...otherPrices];
+}

@@ -1,0 +1,54 @@
+import { attachCaptions } from './attachCaptions';
+import { countLetters } from './countLetters';
+import { findPriceCandidates } from './findPriceCandidates';
+import { findPriceRole } from './findPriceRole';
+import { findProductName } from './findProductName';
+import { joinSmallDigits } from './joinSmallDigits';
+import { joinWords } from './joinWords';
+import { rankPrices } from './rankPrices';
+import { restoreMergedCents } from './restoreMergedCents';
+import type { PriceCandidate, TagPhrase, TagPrice } from './tagPrice';
+import { MIN_NAME_LETTER_COUNT } from './tagSettings';
+import { normalizeCharacters } from '../../text/normalizeCharacters';
+import type { TextBlock } from '../textBlock';
+
+/** An integer among ordinary words, as in "Merlot 2019", is not a price. */
+function isPartOfName({ isBareInteger, role, caption }: PriceCandidate): boolean {
+  return isBareInteger && !role && countLetters(caption.text) >= MIN_NAME_LETTER_COUNT;
+}
+
+function createTagPrice(
+  { amount, box, currencyCodes }: PriceCandidate,
+  label: TextBlock
+): TagPrice {
+  if (countLetters(label.text) === 0) return { amount, box, currencyCodes, label: '' };
+  return { amount, box, currencyCodes, label: label.text, labelBox: label.box };
+}
+
+/**
+ * Returns the prices of the most prominent tag in `blocks`, which are lines or single words.
+ * The first is the one that a shopper without a membership pays.
+ */
+export function readTagPrices(blocks: TextBlock[], currencyHint?: string): TagPrice[] {
+  const words = blocks
+    .map(({ text, box }) => ({ text: normalizeCharacters(text).trim(), box }))
+    .filter(({ text }) => text !== '');
+
+  const candidates: PriceCandidate[] = [];
+  const phrases: TagPhrase[] = [];
+  for (const line of joinWords(joinSmallDigits(words))) {
+    const prices = findPriceCandidates(line, words, currencyHint).filter(
+      (price) => !isPartOfName(price)
+    );
+    if (prices.length > 0) candidates.push(...prices);
+    else phrases.push({ ...line, role: findPriceRole(line.text) });
+  }
+
+  const [firstPrice, ...otherPrices] = rankPrices(attachCaptions(candidates, phrases));
+  if (!firstPrice) return [];
+  const name = findProductName(firstPrice.box, phrases) ?? firstPrice.caption;
+  return [
+    createTagPrice(restoreMergedCents(firstPrice, otherPrices), name),
+    ...otherPrices.map((price) => createTagPrice(price, price.caption)),
+  ];
+}

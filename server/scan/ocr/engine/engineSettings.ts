@@ -14,8 +14,11 @@ export const MAX_REGION_COUNT = 400;
 
 /** A region of at least this aspect ratio holds several characters and has a direction. */
 export const MIN_LINE_ELONGATION = 2;
-/** A page whose mean confidence is lower is also tried upside down. */
-export const MIN_UPRIGHT_CONFIDENCE = 0.9;
-export const ORIENTATION_SAMPLE_COUNT = 12;
-/** Another orientation replaces the first when its mean confidence is higher by this margin. */
-export const ORIENTATION_CONFIDENCE_MARGIN = 0.05;
+export const ORIENTATION_SAMPLE_COUNT = 16;
+export const LEGIBLE_TEXT_LENGTH = 6;
+export const LEGIBILITY_EXPONENT = 4;
+/** A less legible page is also tried upside down. */
+export const MIN_UPRIGHT_LEGIBILITY = 0.4;
+export const MIN_INVERTED_LEGIBILITY_RATIO = 1.3;
+/** Sideways lines may be columns when more than this share of their characters is CJK. */
+export const MIN_VERTICAL_CJK_SHARE = 0.3;

@@ -4,6 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { SCAN_TIMEOUT_MS } from '@core/api/scan';
 
 import { ApiError } from '../ApiError';
+import { disableKeepAliveOnClose } from './disableKeepAliveOnClose';
 import { sendError } from './sendError';
 import { serializeError } from './serializeError';
 
@@ -21,6 +22,7 @@ export function createHttpServer({ trustProxy, logger }: HttpServerOptions = {})
     requestTimeout: SCAN_TIMEOUT_MS,
     // Fastify's own 503 body is not in the contract's error format.
     return503OnClosing: false,
+    frameworkErrors: sendError,
   });
 
   server.setValidatorCompiler(validatorCompiler);
@@ -28,5 +30,6 @@ export function createHttpServer({ trustProxy, logger }: HttpServerOptions = {})
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path');
   });
+  disableKeepAliveOnClose(server);
   return server;
 }

@@ -1,0 +1,45 @@
+import type { FastifyInstance } from 'fastify';
+
+import { getRetryDelayMs } from './getRetryDelayMs';
+
+const INTERVAL_MS = 3_600_000;
+
+/** Runs `task` when `server` is ready, then hourly, or sooner after a failure, until it closes. */
+export function registerHourlyTask(
+  server: FastifyInstance,
+  taskName: string,
+  task: (signal: AbortSignal) => Promise<unknown>
+): void {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let currentRun: Promise<void> | undefined;
+
+  async function runTask(failureCount: number): Promise<void> {
+    try {
+      const result = await task(controller.signal);
+      server.log.info({ taskName, result }, 'Task finished');
+      scheduleRun(INTERVAL_MS, 0);
+    } catch (error) {
+      if (controller.signal.aborted) return;
+      const retryDelayMs = getRetryDelayMs(failureCount + 1, error);
+      server.log.error({ taskName, retryDelayMs, err: error }, 'Task failed');
+      scheduleRun(retryDelayMs, failureCount + 1);
+    }
+  }
+
+  function scheduleRun(delayMs: number, failureCount: number): void {
+    timer = setTimeout(() => {
+      currentRun = runTask(failureCount);
+    }, delayMs);
+  }
+
+  server.addHook('onReady', async () => {
+    currentRun = runTask(0);
+  });
+
+  server.addHook('onClose', async () => {
+    controller.abort();
+    await currentRun;
+    clearTimeout(timer);
+  });
+}

@@ -1,8 +1,9 @@
 import type { BaseRates } from '@core/money/getMarketRate';
+import type { DailyRate } from '@core/rate/dailyRate';
 
-import type { DailyRate, DateRange } from '../../server/rate/RateProvider';
-import { addDays } from '../../server/utcDate';
 import { getDailyReturn } from './getDailyReturn';
+import type { DateRange } from '../../server/rate/RateProvider';
+import { addDays } from '../../server/utcDate';
 
 /** Returns a random walk for each currency, in date order, that ends at `latestRates`. */
 export function generateRateSeries(

@@ -1,7 +1,8 @@
 import { crc32 } from 'node:zlib';
 
+import { BASE_CURRENCY } from '@core/rate/dailyRate';
+
 import { ANNUAL_DRIFTS, PEGGED_CODES_BY_ANCHOR } from './sampleMarket';
-import { BASE_CURRENCY } from '../../server/rate/RateProvider';
 
 const DAYS_PER_YEAR = 365;
 const NOISE_AMPLITUDE = 0.004;

@@ -5,11 +5,11 @@ import { getRangeStartDate } from '@core/api/getRangeStartDate';
 import { historyQuerySchema } from '@core/api/history';
 import type { RatesResponse } from '@core/api/rates';
 import { parsePairCode } from '@core/currency/currencyPair';
+import { calculatePairHistory } from '@core/rate/calculatePairHistory';
+import { BASE_CURRENCY } from '@core/rate/dailyRate';
 
 import { generateRateSeries } from './generateRateSeries';
 import { SAMPLE_RATES } from './sampleRates';
-import { calculatePairHistory } from '../../server/rate/calculatePairHistory';
-import { BASE_CURRENCY } from '../../server/rate/RateProvider';
 import { getUtcDate } from '../../server/utcDate';
 
 const FAKE_RATES = { ...SAMPLE_RATES, EUR: 0.92, JPY: 151.3 };

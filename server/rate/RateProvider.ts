@@ -1,12 +1,4 @@
-export const BASE_CURRENCY = 'USD';
-
-export interface DailyRate {
-  code: string;
-  /** YYYY-MM-DD. */
-  date: string;
-  /** Units of `code` per one unit of BASE_CURRENCY. */
-  rate: number;
-}
+import type { DailyRate } from '@core/rate/dailyRate';
 
 /** Both dates are YYYY-MM-DD and inclusive. */
 export interface DateRange {

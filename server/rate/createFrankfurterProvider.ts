@@ -1,5 +1,7 @@
+import { BASE_CURRENCY, type DailyRate } from '@core/rate/dailyRate';
+
 import { parseFrankfurterRows } from './parseFrankfurterRows';
-import { BASE_CURRENCY, type DailyRate, type RateProvider } from './RateProvider';
+import type { RateProvider } from './RateProvider';
 import { runWithTimeout } from '../runWithTimeout';
 import { RetryAfterError } from '../task/RetryAfterError';
 

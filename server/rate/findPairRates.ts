@@ -1,8 +1,8 @@
 import { and, eq, gte, lte, max, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CurrencyPair } from '@core/currency/currencyPair';
+import type { DailyRate } from '@core/rate/dailyRate';
 
-import type { DailyRate } from './RateProvider';
 import type { QueryExecutor } from '../database/Database';
 import { dailyRates } from '../database/schema';
 

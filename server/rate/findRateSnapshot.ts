@@ -1,6 +1,6 @@
 import type { RatesResponse } from '@core/api/rates';
+import { BASE_CURRENCY } from '@core/rate/dailyRate';
 
-import { BASE_CURRENCY } from './RateProvider';
 import type { QueryExecutor } from '../database/Database';
 import { latestRates } from '../database/schema';
 

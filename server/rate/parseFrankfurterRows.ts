@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { currencyCodeSchema } from '@core/currency/catalog';
+import { BASE_CURRENCY, type DailyRate } from '@core/rate/dailyRate';
 
-import { BASE_CURRENCY, type DailyRate } from './RateProvider';
 import { addDays, getUtcDate } from '../utcDate';
 
 const rowsSchema = z.array(z.unknown());

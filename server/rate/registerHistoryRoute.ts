@@ -4,8 +4,8 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { getRangeStartDate } from '@core/api/getRangeStartDate';
 import { historyQuerySchema } from '@core/api/history';
 import { parsePairCode } from '@core/currency/currencyPair';
+import { calculatePairHistory } from '@core/rate/calculatePairHistory';
 
-import { calculatePairHistory } from './calculatePairHistory';
 import { findPairRates } from './findPairRates';
 import type { Database } from '../database/Database';
 import { encodeJson, sendEncodedJson } from '../http/encodedJson';

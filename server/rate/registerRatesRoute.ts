@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
+import { BASE_CURRENCY } from '@core/rate/dailyRate';
+
 import { findRateSnapshot } from './findRateSnapshot';
-import { BASE_CURRENCY } from './RateProvider';
 import { ApiError } from '../ApiError';
 import type { Database } from '../database/Database';
 import { type EncodedJson, encodeJson, sendEncodedJson } from '../http/encodedJson';

@@ -1,5 +1,7 @@
+import type { DailyRate } from '@core/rate/dailyRate';
+
 import { SAMPLE_SCANS } from '../../dev/backend/sampleScans';
-import type { DailyRate, RateProvider } from '../../server/rate/RateProvider';
+import type { RateProvider } from '../../server/rate/RateProvider';
 import type { ScanExtractor } from '../../server/scan/ScanExtractor';
 
 /** `rates` is in date order. Every range request returns all of it. */

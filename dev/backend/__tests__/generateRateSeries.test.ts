@@ -1,4 +1,5 @@
-import { calculatePairHistory } from '../../../server/rate/calculatePairHistory';
+import { calculatePairHistory } from '@core/rate/calculatePairHistory';
+
 import { generateRateSeries } from '../generateRateSeries';
 
 const FIVE_YEARS = { startDate: '2021-03-16', endDate: '2026-03-16' };

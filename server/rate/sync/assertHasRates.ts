@@ -1,4 +1,4 @@
-import { BASE_CURRENCY, type DailyRate } from '../RateProvider';
+import { BASE_CURRENCY, type DailyRate } from '@core/rate/dailyRate';
 
 /** A provider that is still loading its own data answers without rates, so the sync must retry. */
 export function assertHasRates(rates: DailyRate[], period: string): void {

@@ -1,8 +1,9 @@
 import { ne, sql } from 'drizzle-orm';
 
+import type { DailyRate } from '@core/rate/dailyRate';
+
 import type { QueryExecutor } from '../../database/Database';
 import { dailyRates } from '../../database/schema';
-import type { DailyRate } from '../RateProvider';
 
 /** Inserts new rates and overwrites revised ones. */
 export async function saveDailyRates(executor: QueryExecutor, rates: DailyRate[]): Promise<void> {

@@ -1,8 +1,9 @@
 import { lte, sql } from 'drizzle-orm';
 
+import type { DailyRate } from '@core/rate/dailyRate';
+
 import type { QueryExecutor } from '../../database/Database';
 import { latestRates } from '../../database/schema';
-import type { DailyRate } from '../RateProvider';
 
 /** A currency that `rates` omits, or lists with an older date, keeps its stored rate and date. */
 export async function saveLatestRates(executor: QueryExecutor, rates: DailyRate[]): Promise<void> {

@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 
+import { BASE_CURRENCY } from '@core/rate/dailyRate';
+
 import { assertHasRates } from './assertHasRates';
 import { planHistoryChunks } from './planHistoryChunks';
 import { saveDailyRates } from './saveDailyRates';
 import type { QueryExecutor } from '../../database/Database';
 import { historyCoverage } from '../../database/schema';
 import { getUtcDate } from '../../utcDate';
-import { BASE_CURRENCY, type DateRange, type RateProvider } from '../RateProvider';
+import type { DateRange, RateProvider } from '../RateProvider';
 
 async function extendCoverage(executor: QueryExecutor, chunk: DateRange): Promise<void> {
   await executor

@@ -1,7 +1,6 @@
-import type { RatePoint } from '@core/api/history';
-import { parsePairCode } from '@core/currency/currencyPair';
-
-import { BASE_CURRENCY, type DailyRate } from './RateProvider';
+import { BASE_CURRENCY, type DailyRate } from './dailyRate';
+import type { RatePoint } from '../api/history';
+import { parsePairCode } from '../currency/currencyPair';
 
 const SIGNIFICANT_DIGIT_COUNT = 8;
 

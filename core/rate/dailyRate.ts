@@ -1,0 +1,9 @@
+export const BASE_CURRENCY = 'USD';
+
+export interface DailyRate {
+  code: string;
+  /** YYYY-MM-DD. */
+  date: string;
+  /** Units of `code` per one unit of BASE_CURRENCY. */
+  rate: number;
+}

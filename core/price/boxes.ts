@@ -44,3 +44,9 @@ export function isOnLine(box: BoundingBox, line: BoundingBox): boolean {
 export function getHeightRatio(first: BoundingBox, second: BoundingBox): number {
   return Math.min(first.height, second.height) / Math.max(first.height, second.height);
 }
+
+export function containsCenter(outer: BoundingBox, inner: BoundingBox): boolean {
+  return (
+    isOnLine(inner, outer) && getCenterX(inner) > outer.x && getCenterX(inner) < getRight(outer)
+  );
+}

@@ -1,9 +1,12 @@
 import type { NumberToken } from './findNumberTokens';
+import { matchAt } from '../../text/matchAt';
 import { isWordLetter } from '../../text/wordLetter';
 
 const COLON_DECIMAL_CURRENCY_CODES = ['SEK', 'NOK', 'DKK'];
 const TIME_PATTERN = /^(?:(?:[01]?\d|2[0-3]):[0-5]\d|24:00)$/;
-const IDENTIFIER_PATTERN = /^(?:0\d+|\d{8,})$/;
+/** Article numbers, barcodes, and dates that run into their time. */
+const IDENTIFIER_PATTERN = /^0\d+$|\d{8}|[.,]\d{5}|\d{5}:/;
+const SECONDS_START_PATTERN = /(?<=\d\d:)\d\d(?![.,]?\d)/y;
 const INTEGER_PATTERN = /^\d+$/;
 
 /**
@@ -15,6 +18,7 @@ export function isBarePrice(maskedText: string, token: NumberToken, currencyHint
   if (!tokenText.startsWith(token.digits) || !/\d/.test(tokenText)) return false;
   if (TIME_PATTERN.test(tokenText)) return COLON_DECIMAL_CURRENCY_CODES.includes(currencyHint);
   if (IDENTIFIER_PATTERN.test(tokenText)) return false;
+  if (matchAt(SECONDS_START_PATTERN, maskedText, token.start)) return false;
 
   // OCR drops spaces, so "Total12.50" has a price, whereas "B12" and "7up" do not.
   const touchesWord = [token.start - 1, token.end].some((index) =>

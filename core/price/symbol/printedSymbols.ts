@@ -78,7 +78,7 @@ export const MISREAD_SYMBOLS: Record<string, string> = {
   CZK: 'Kc',
   JPY: 'Y',
   KRW: 'W',
-  PLN: 'zl z1',
+  PLN: 'zl z1 zt',
   RUB: 'P py6 pyб',
   THB: 'B',
   UAH: 'rpH',

@@ -4,6 +4,13 @@ import { getHeightRatio, getRight, isOnLine } from '../boxes';
 import { joinBlocks } from '../joinBlocks';
 import type { TextBlock } from '../textBlock';
 
+const NUMBER_END_PATTERN = /[\d⁰-⁹¹²³]$/;
+const NEW_NUMBER_PATTERN = /^(?!\d{3}(?!\d))\W?\d/;
+
+function areSeparateNumbers(text: string, nextText: string): boolean {
+  return NUMBER_END_PATTERN.test(text) && NEW_NUMBER_PATTERN.test(nextText);
+}
+
 function isNextWord(box: BoundingBox, previousBox: BoundingBox): boolean {
   return (
     isOnLine(box, previousBox) &&
@@ -17,7 +24,9 @@ function isNextWord(box: BoundingBox, previousBox: BoundingBox): boolean {
 export function joinWords(blocks: TextBlock[]): TextBlock[] {
   const phrases: TextBlock[] = [];
   for (const block of [...blocks].sort((first, second) => first.box.x - second.box.x)) {
-    const index = phrases.findIndex(({ box }) => isNextWord(block.box, box));
+    const index = phrases.findIndex(
+      ({ text, box }) => isNextWord(block.box, box) && !areSeparateNumbers(text, block.text)
+    );
     const phrase = phrases[index];
     if (phrase) phrases[index] = joinBlocks([phrase, block]);
     else phrases.push(block);

@@ -3,6 +3,7 @@ import type { PriceCandidate } from './tagPrice';
 import {
   BARE_INTEGER_WEIGHT,
   MAX_OTHER_PRICE_DISTANCE,
+  MAX_OTHER_PRICE_RATIO,
   MAX_UNCONDITIONAL_PRICE_RATIO,
   SECONDARY_ROLE_WEIGHT,
 } from './tagSettings';
@@ -30,6 +31,16 @@ function findPayablePrice(headline: PriceCandidate, prices: PriceCandidate[]): P
   return substitute ?? headline;
 }
 
+function isRelatedPrice(
+  { amount, role, isBareInteger }: PriceCandidate,
+  headline: PriceCandidate
+): boolean {
+  const ratio = amount.toNumber() / headline.amount.toNumber();
+  return (
+    (role !== undefined || !isBareInteger) && Math.max(ratio, 1 / ratio) <= MAX_OTHER_PRICE_RATIO
+  );
+}
+
 /** Returns the prices of the most prominent tag: the payable one, then the others by prominence. */
 export function rankPrices(candidates: PriceCandidate[]): PriceCandidate[] {
   const sorted = [...candidates].sort(
@@ -42,7 +53,7 @@ export function rankPrices(candidates: PriceCandidate[]): PriceCandidate[] {
   const prices = sorted.filter(({ box }) => getBoxDistance(box, headline.box) <= maxDistance);
   const payablePrice = findPayablePrice(headline, prices);
   const otherPrices = prices.filter(
-    (price) => price !== payablePrice && (price === headline || price.role || !price.isBareInteger)
+    (price) => price !== payablePrice && (price === headline || isRelatedPrice(price, headline))
   );
   return [payablePrice, ...otherPrices];
 }

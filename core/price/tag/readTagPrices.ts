@@ -1,5 +1,6 @@
 import { attachCaptions } from './attachCaptions';
 import { countLetters } from './countLetters';
+import { findMinimum } from './findMinimum';
 import { findPriceCandidates } from './findPriceCandidates';
 import { findPriceRole } from './findPriceRole';
 import { findProductName } from './findProductName';
@@ -8,13 +9,19 @@ import { joinWords } from './joinWords';
 import { rankPrices } from './rankPrices';
 import { restoreMergedCents } from './restoreMergedCents';
 import type { PriceCandidate, TagPhrase, TagPrice } from './tagPrice';
-import { MIN_NAME_LETTER_COUNT } from './tagSettings';
+import { MIN_BARE_INTEGER_HEIGHT_RATIO, MIN_NAME_LETTER_COUNT } from './tagSettings';
 import { normalizeCharacters } from '../../text/normalizeCharacters';
 import type { TextBlock } from '../textBlock';
 
 /** An integer among ordinary words, as in "Merlot 2019", is not a price. */
 function isPartOfName({ isBareInteger, role, caption }: PriceCandidate): boolean {
   return isBareInteger && !role && countLetters(caption.text) >= MIN_NAME_LETTER_COUNT;
+}
+
+function isSmallPrint({ isBareInteger, role, box }: PriceCandidate, blocks: TextBlock[]): boolean {
+  const isMuchTallerNumber = (block: TextBlock): boolean =>
+    box.height < MIN_BARE_INTEGER_HEIGHT_RATIO * block.box.height && /\d/.test(block.text);
+  return isBareInteger && !role && blocks.some(isMuchTallerNumber);
 }
 
 function createTagPrice(
@@ -37,16 +44,19 @@ export function readTagPrices(blocks: TextBlock[], currencyHint?: string): TagPr
   const candidates: PriceCandidate[] = [];
   const phrases: TagPhrase[] = [];
   for (const line of joinWords(joinSmallDigits(words))) {
-    const prices = findPriceCandidates(line, words, currencyHint).filter(
+    const linePrices = findPriceCandidates(line, words, currencyHint).filter(
       (price) => !isPartOfName(price)
     );
-    if (prices.length > 0) candidates.push(...prices);
+    if (linePrices.length > 0) candidates.push(...linePrices);
     else phrases.push({ ...line, role: findPriceRole(line.text) });
   }
 
-  const [firstPrice, ...otherPrices] = rankPrices(attachCaptions(candidates, phrases));
-  if (!firstPrice) return [];
-  const name = findProductName(firstPrice.box, phrases) ?? firstPrice.caption;
+  const prices = rankPrices(attachCaptions(candidates, phrases));
+  const [firstPrice, ...otherPrices] = prices;
+  const largestPrice = findMinimum(prices, ({ box }) => -box.height);
+  if (!firstPrice || !largestPrice || isSmallPrint(largestPrice, words)) return [];
+
+  const name = findProductName(largestPrice.box, phrases) ?? firstPrice.caption;
   return [
     createTagPrice(restoreMergedCents(firstPrice, otherPrices), name),
     ...otherPrices.map((price) => createTagPrice(price, price.caption)),

@@ -15,12 +15,17 @@ export const MAX_OTHER_PRICE_DISTANCE = 4;
 /** Captions other than units precede their price, so one below a price counts as further away. */
 export const TRAILING_CAPTION_PENALTY = 2;
 
+/** Beside a taller number, a bare integer below this share of its height is an article number. */
+export const MIN_BARE_INTEGER_HEIGHT_RATIO = 0.6;
+
 /** A price's prominence is its height times these weights. */
 export const BARE_INTEGER_WEIGHT = 0.7;
 export const SECONDARY_ROLE_WEIGHT = 0.55;
 
 /** The price for everyone is at most this many times a member's or a tax-exclusive price. */
 export const MAX_UNCONDITIONAL_PRICE_RATIO = 2.5;
+/** A number that differs from the first price by more than this factor is no related price. */
+export const MAX_OTHER_PRICE_RATIO = 100;
 /** No package holds this many kilograms or litres. */
 export const MAX_UNIT_COUNT = 21;
 

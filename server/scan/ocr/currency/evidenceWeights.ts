@@ -1,7 +1,7 @@
 /** A symbol or code beside a price. Each doubling of its count adds 1. */
 export const PRICE_SYMBOL_WEIGHT = 8;
 /** A symbol or code away from any price, as in the heading "Amount (RM)". */
-export const DETACHED_SYMBOL_WEIGHT = 6;
+export const DETACHED_SYMBOL_WEIGHT = 7;
 /** A script, a tax term, a phone prefix, a domain or an address format. */
 export const STRONG_WEIGHT = 4;
 /** A word of a language, a location, or a symbol that has other meanings. */

@@ -1,3 +1,4 @@
+import { isCurrencyCode } from '@core/currency/catalog';
 import { findPrices } from '@core/price/findPrices';
 import { CURRENCY_CODES_BY_SYMBOL } from '@core/price/symbol/symbolIndex';
 
@@ -7,13 +8,13 @@ import { DETACHED_SYMBOL_WEIGHT, PRICE_SYMBOL_WEIGHT, WEAK_WEIGHT } from './evid
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{Sc}]+/gu;
 const LATIN_LETTER_PATTERN = /^[a-z]$/;
-/** Letters at a single digit or inside a serial number spell a symbol by chance: `7kd`, `A1FT3`. */
-const CODE_FRAGMENT_PATTERN = /^(?:[a-z]+ ?\d|\d ?[a-z]+)$/i;
+/** Codes and measures spell a symbol by chance: `7kd`, `10FT`, `A1FT3`. */
+const CODE_FRAGMENT_PATTERN = /^(?:[A-Za-z]+ ?\d|\d ?[A-Za-z]+|\d+[A-Z]{2})$/;
 const SERIAL_NUMBER_PATTERN =
   /(?<![a-z\d.,])(?=[a-z\d]*?(?:\d[a-y]+\d|[a-z]\d+[a-z]))[a-z\d]+(?![a-z\d]|[.,]\d)/gi;
 
 function listWords(text: string): string[] {
-  return text.toLowerCase().match(WORD_PATTERN) ?? [];
+  return text.match(WORD_PATTERN) ?? [];
 }
 
 function findPriceSymbols(line: string): CurrencyEvidence[] {
@@ -23,19 +24,28 @@ function findPriceSymbols(line: string): CurrencyEvidence[] {
       const text = line.slice(start, end);
       const isUnreliable =
         CODE_FRAGMENT_PATTERN.test(text) ||
-        listWords(text).every((word) => UNRELIABLE_SYMBOLS.has(word));
+        listWords(text).every((word) => UNRELIABLE_SYMBOLS.has(word.toLowerCase()));
       return { currencyCodes, weight: isUnreliable ? WEAK_WEIGHT : PRICE_SYMBOL_WEIGHT };
     });
 }
 
+function needsAdjacentPrice(word: string): boolean {
+  const key = word.toLowerCase();
+  const isLowerCaseCode = isCurrencyCode(word.toUpperCase()) && !isCurrencyCode(word);
+  return (
+    isLowerCaseCode ||
+    LATIN_LETTER_PATTERN.test(key) ||
+    UNRELIABLE_SYMBOLS.has(key) ||
+    PRICE_ONLY_SYMBOLS.has(key)
+  );
+}
+
 function findDetachedSymbols(line: string): CurrencyEvidence[] {
   return listWords(line).flatMap((word) => {
-    const currencyCodes = CURRENCY_CODES_BY_SYMBOL.get(word);
-    const needsPrice =
-      LATIN_LETTER_PATTERN.test(word) ||
-      UNRELIABLE_SYMBOLS.has(word) ||
-      PRICE_ONLY_SYMBOLS.has(word);
-    return currencyCodes && !needsPrice ? { currencyCodes, weight: DETACHED_SYMBOL_WEIGHT } : [];
+    const currencyCodes = CURRENCY_CODES_BY_SYMBOL.get(word.toLowerCase());
+    return currencyCodes && !needsAdjacentPrice(word)
+      ? { currencyCodes, weight: DETACHED_SYMBOL_WEIGHT }
+      : [];
   });
 }
 
@@ -51,9 +61,8 @@ export function findSymbolEvidence(lines: string[]): CurrencyEvidence[] {
     const key = currencyCodes.join();
     weightsBySymbol.set(key, [...(weightsBySymbol.get(key) ?? []), weight]);
   }
-  return Array.from(weightsBySymbol, ([key, weights]) => {
-    const weight = Math.max(...weights);
-    const countBonus = weight > WEAK_WEIGHT ? Math.log2(weights.length) : 0;
-    return { currencyCodes: key.split(','), weight: weight + countBonus };
-  }).sort((first, second) => second.weight - first.weight);
+  return Array.from(weightsBySymbol, ([key, weights]) => ({
+    currencyCodes: key.split(','),
+    weight: Math.max(...weights) + Math.log2(weights.length),
+  })).sort((first, second) => second.weight - first.weight);
 }

@@ -1,46 +1,28 @@
-import type { ScanResponseItem } from '@core/api/scan';
+import type { BoundingBox, ScanResponseItem } from '@core/api/scan';
+import { containsCenter } from '@core/price/boxes';
 import { readTagPrices } from '@core/price/tag/readTagPrices';
-import type { TagPrice } from '@core/price/tag/tagPrice';
 
-import type { OcrBlock, OcrPage } from '../OcrPage';
-import { MAX_INSPECTED_BLOCK_COUNT } from './glyphSettings';
-import { rereadSmallDigits } from './rereadSmallDigits';
+import type { OcrBlock } from '../OcrPage';
+import { getMean } from '../statistics';
+import { MIN_INTEGER_CONFIDENCE, MIN_LABEL_CONFIDENCE } from './glyphSettings';
+import { restoreSmallDigits } from './restoreSmallDigits';
+import type { TagPage } from './TagPage';
 
-type TagPage = Pick<OcrPage, 'blocks' | 'cropRegion' | 'recognizeLine'>;
+const LONG_INTEGER_PATTERN = /^\d{3,}$/;
 
-const FINAL_NUMBER_PATTERN = /\d\D{0,5}$/;
-const DECIMAL_PATTERN = /\d[.,]\d\d(?!\d)/;
-/** Below this confidence, text is typically another script read as Latin lookalikes. */
-const MIN_LABEL_CONFIDENCE = 0.85;
-
-async function restoreSmallDigits(page: TagPage): Promise<OcrBlock[]> {
-  const numberBlocks = page.blocks
-    .filter(({ text }) => FINAL_NUMBER_PATTERN.test(text))
-    .toSorted((first, second) => second.box.height - first.box.height)
-    .slice(0, MAX_INSPECTED_BLOCK_COUNT)
-    .filter(({ text }) => !DECIMAL_PATTERN.test(text));
-  return Promise.all(
-    page.blocks.map((block) =>
-      numberBlocks.includes(block) ? rereadSmallDigits(block, page) : block
-    )
+/** Such a number probably includes cents that were not separated, and is 100 times too large. */
+function isUncertainInteger(priceBox: BoundingBox, blocks: OcrBlock[]): boolean {
+  return blocks.some(
+    ({ text, confidence, box }) =>
+      containsCenter(box, priceBox) &&
+      LONG_INTEGER_PATTERN.test(text) &&
+      confidence < MIN_INTEGER_CONFIDENCE
   );
 }
 
-function createItem(
-  { amount, box, label, labelBox }: TagPrice,
-  blocks: OcrBlock[]
-): ScanResponseItem {
-  const isLegible = blocks.every(
-    ({ text, confidence }) =>
-      confidence >= MIN_LABEL_CONFIDENCE || text.length < label.length / 3 || !label.includes(text)
-  );
-  return {
-    label: isLegible ? label : '',
-    translatedLabel: null,
-    amount: amount.toNumber(),
-    labelBoundingBox: labelBox,
-    priceBoundingBox: box,
-  };
+function isLegible(labelBox: BoundingBox, blocks: OcrBlock[]): boolean {
+  const labelBlocks = blocks.filter(({ text, box }) => text && containsCenter(labelBox, box));
+  return getMean(labelBlocks.map(({ confidence }) => confidence)) >= MIN_LABEL_CONFIDENCE;
 }
 
 /** Returns the prices of a tag, the payable one first. Boxes are in page pixels. */
@@ -49,5 +31,14 @@ export async function extractTagItems(
   currencyCode?: string
 ): Promise<ScanResponseItem[]> {
   const blocks = await restoreSmallDigits(page);
-  return readTagPrices(blocks, currencyCode).map((price) => createItem(price, blocks));
+  const prices = readTagPrices(blocks, currencyCode);
+  if (prices[0] && isUncertainInteger(prices[0].box, blocks)) return [];
+
+  return prices.map(({ amount, box, label, labelBox }) => ({
+    label: labelBox && isLegible(labelBox, blocks) ? label : '',
+    translatedLabel: null,
+    amount: amount.toNumber(),
+    labelBoundingBox: labelBox,
+    priceBoundingBox: box,
+  }));
 }

@@ -7,6 +7,7 @@ import { getMean, getMedian } from '../statistics';
 import type { LineCrop } from './cropLine';
 
 const THRESHOLD_ITERATION_COUNT = 3;
+const THRESHOLD_SAMPLE_INSET = 0.2;
 
 interface LineGlyphs {
   /** The connected areas of ink, from left to right. */
@@ -14,10 +15,35 @@ interface LineGlyphs {
   backgroundLevel: number;
 }
 
-function getTextRows({ data, width, textBox }: LineCrop): number[][] {
-  return Array.from({ length: textBox.height }, (_, rowIndex) => {
-    const offset = (textBox.y + rowIndex) * width + textBox.x;
-    return Array.from(data.subarray(offset, offset + textBox.width));
+function getLevels({ data, width }: LineCrop, box: BoundingBox): number[] {
+  const levels: number[] = [];
+  for (let y = box.y; y < getBottom(box); y++) {
+    for (let x = box.x; x < getRight(box); x++) levels.push(data[y * width + x] ?? 0);
+  }
+  return levels;
+}
+
+/** The outline of a text box is mostly background, even where bold digits fill most of it. */
+function measureBackground(crop: LineCrop): number {
+  const box = crop.textBox;
+  const edges = [
+    { ...box, height: 1 },
+    { ...box, width: 1 },
+    { ...box, y: getBottom(box), height: 1 },
+    { ...box, x: getRight(box), width: 1 },
+  ];
+  return getMedian(edges.flatMap((edge) => getLevels(crop, edge)));
+}
+
+/** A text box can overlap the frame of the tag, but its centre does not. */
+function getCenterLevels(crop: LineCrop): number[] {
+  const { x, y, width, height } = crop.textBox;
+  const inset = Math.round(THRESHOLD_SAMPLE_INSET * Math.min(width, height));
+  return getLevels(crop, {
+    x: x + inset,
+    y: y + inset,
+    width: width - 2 * inset,
+    height: height - 2 * inset,
   });
 }
 
@@ -34,17 +60,14 @@ function findThreshold(levels: number[]): number {
 
 /** Separates the ink of `crop` from its background, whichever of the two is darker. */
 export function findGlyphs(crop: LineCrop): LineGlyphs {
-  const rows = getTextRows(crop);
-  const levels = rows.flat();
-  const threshold = findThreshold(levels);
-  const isBackgroundDark = getMedian(levels) < threshold;
+  const threshold = findThreshold(getCenterLevels(crop));
+  const backgroundLevel = measureBackground(crop);
+  const isBackgroundDark = backgroundLevel < threshold;
   const isInk = (level: number): boolean => level < threshold !== isBackgroundDark;
 
   const mask = crop.data.map((level) => Number(isInk(level)));
   const glyphs = new Image(crop.width, crop.height, 1, mask)
     .contours()
-    // Ink that reaches the edge of the crop is a frame or another line.
-    .filter((box) => box.y > 0 && getBottom(box) < crop.height && getRight(box) < crop.width)
     .sort((first, second) => first.x - second.x);
-  return { glyphs, backgroundLevel: getMedian(levels.filter((level) => !isInk(level))) };
+  return { glyphs, backgroundLevel };
 }

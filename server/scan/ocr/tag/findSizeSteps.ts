@@ -1,7 +1,8 @@
 import type { BoundingBox } from '@core/api/scan';
-import { getCenterX, getRight, isOnLine, mergeBoxes } from '@core/price/boxes';
+import { containsCenter, getCenterX, getRight, isOnLine, mergeBoxes } from '@core/price/boxes';
 
 import {
+  MAX_INTEGER_HEIGHT,
   MAX_SMALL_GLYPH_GAP,
   MAX_SMALL_GLYPH_HEIGHT,
   MIN_INTEGER_HEIGHT,
@@ -18,19 +19,19 @@ interface SizeStep {
 function findSmallRows(largeGlyph: BoundingBox, glyphs: BoundingBox[]): BoundingBox[] {
   const followers = glyphs.filter(
     (glyph) =>
+      glyph.x > getCenterX(largeGlyph) &&
       getCenterX(glyph) > getRight(largeGlyph) &&
       isOnLine(glyph, largeGlyph) &&
       glyph.height >= MIN_SMALL_GLYPH_HEIGHT * largeGlyph.height
   );
   const rows: BoundingBox[] = [];
   for (const glyph of followers) {
-    const gap = glyph.x - getRight(mergeBoxes([largeGlyph, ...rows]));
     if (glyph.height > MAX_SMALL_GLYPH_HEIGHT * largeGlyph.height) break;
-    if (gap > MAX_SMALL_GLYPH_GAP * largeGlyph.height) break;
+    const row = rows.find((box) => isOnLine(glyph, box) && isOnLine(box, glyph));
+    const previousBox = row ?? largeGlyph;
+    if (glyph.x - getRight(previousBox) > MAX_SMALL_GLYPH_GAP * previousBox.height) continue;
 
-    const index = rows.findIndex((row) => isOnLine(glyph, row) && isOnLine(row, glyph));
-    const row = rows[index];
-    if (row) rows[index] = mergeBoxes([row, glyph]);
+    if (row) rows[rows.indexOf(row)] = mergeBoxes([row, glyph]);
     else rows.push(glyph);
   }
   return rows.sort((first, second) => second.height - first.height);
@@ -39,9 +40,13 @@ function findSmallRows(largeGlyph: BoundingBox, glyphs: BoundingBox[]): Bounding
 /** Returns the size steps among `glyphs`, which are sorted from left to right, in `textBox`. */
 export function findSizeSteps(glyphs: BoundingBox[], textBox: BoundingBox): SizeStep[] {
   const largeGlyphs = glyphs.filter(
-    (glyph) => glyph.height >= MIN_INTEGER_HEIGHT * textBox.height && glyph.x < getRight(textBox)
+    (glyph) =>
+      glyph.height >= MIN_INTEGER_HEIGHT * textBox.height &&
+      glyph.height <= MAX_INTEGER_HEIGHT * textBox.height &&
+      containsCenter(textBox, glyph)
   );
   return largeGlyphs.flatMap((glyph, index) => {
+    // The box starts at the text box, so that it includes a small leading currency sign.
     const lineStart = { ...glyph, x: textBox.x, width: 0 };
     const largeBox = mergeBoxes([lineStart, ...largeGlyphs.slice(0, index + 1)]);
     return findSmallRows(glyph, glyphs).map((smallBox) => ({ largeBox, smallBox }));

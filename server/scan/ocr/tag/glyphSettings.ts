@@ -1,19 +1,29 @@
-/** Only the tallest numbers of a tag are inspected; each costs up to three recognitions. */
+/** Only the tallest numbers of a tag are inspected, since each costs further recognitions. */
 export const MAX_INSPECTED_BLOCK_COUNT = 4;
 
 /** Multiples of the block's height. The detector's box often ends before the small digits. */
-export const CROP_MARGIN = 0.15;
+export const CROP_MARGIN = 0.4;
 export const CROP_RIGHT_MARGIN = 1;
 /** Every crop is scaled to this many rows before its glyphs are measured. */
-export const ANALYSIS_HEIGHT = 128;
+export const ANALYSIS_HEIGHT = 160;
 
-/** The integer's digits fill at least this share of the block's height. */
+/** The height of the integer's digits, as a multiple of the block's height. */
 export const MIN_INTEGER_HEIGHT = 0.45;
+export const MAX_INTEGER_HEIGHT = 1.6;
+/** The side of the square before a block of cents that is searched for their integer, likewise. */
+export const MISSED_INTEGER_SIZE = 1.8;
 
 /** Multiples of the height of the integer's last digit. */
 export const MIN_SMALL_GLYPH_HEIGHT = 0.22;
 export const MAX_SMALL_GLYPH_HEIGHT = 0.86;
+/** A multiple of the height of the preceding glyph. */
 export const MAX_SMALL_GLYPH_GAP = 0.6;
 
 /** The blank border around glyphs that are read again, as a multiple of their height. */
 export const RECOGNITION_PADDING = 0.2;
+/** The recognizer merges narrow glyphs, so their image is widened by this factor. */
+export const RECOGNITION_STRETCH = 1.4;
+
+export const MIN_INTEGER_CONFIDENCE = 0.85;
+/** Below this confidence, text is typically another script read as Latin lookalikes. */
+export const MIN_LABEL_CONFIDENCE = 0.85;

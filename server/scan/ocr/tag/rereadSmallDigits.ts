@@ -5,15 +5,17 @@ import { getRight } from '@core/price/boxes';
 import { formatSmallDigits } from '@core/price/notation/formatSmallDigits';
 import { normalizeCharacters } from '@core/text/normalizeCharacters';
 
-import type { OcrBlock, OcrPage, RgbImage } from '../OcrPage';
+import type { OcrBlock, RgbImage } from '../OcrPage';
 import { cropLine, type LineCrop } from './cropLine';
 import { findGlyphs } from './findGlyphs';
 import { findSizeSteps } from './findSizeSteps';
-import { RECOGNITION_PADDING } from './glyphSettings';
+import { RECOGNITION_PADDING, RECOGNITION_STRETCH } from './glyphSettings';
+import type { TagPage } from './TagPage';
 
 const INTEGER_PATTERN = /^(.*\d)\W?$/;
 const SMALL_DIGITS_PATTERN = /^\D{0,2}(\d\d0?)(?!\d|%)/;
-const SUFFIX_PATTERN = /\D*$/;
+/** Marks such as ° and " after the integer are misread small digits, not a suffix. */
+const SUFFIX_PATTERN = /[\p{L}\p{Sc}/(). ]*$/u;
 
 async function isolateGlyphs(
   { data, width, height }: LineCrop,
@@ -24,6 +26,7 @@ async function isolateGlyphs(
   const background = { r: backgroundLevel, g: backgroundLevel, b: backgroundLevel };
   const { data: rgbData, info } = await sharp(data, { raw: { width, height, channels: 1 } })
     .extract({ left: box.x, top: box.y, width: box.width, height: box.height })
+    .resize(Math.round(RECOGNITION_STRETCH * box.width), box.height, { fit: 'fill' })
     .extend({ top: padding, bottom: padding, left: padding, right: padding, background })
     .toColourspace('srgb')
     .raw()
@@ -33,12 +36,9 @@ async function isolateGlyphs(
 
 /**
  * The recognizer reads 59⁹⁰ as `5990`, `590` or `59`. Where the glyphs of `block` step down in
- * size, this reads both sizes separately and returns the cents as superscripts.
+ * size, this reads both sizes separately and returns the cents as superscripts; otherwise `null`.
  */
-export async function rereadSmallDigits(
-  block: OcrBlock,
-  page: Pick<OcrPage, 'cropRegion' | 'recognizeLine'>
-): Promise<OcrBlock> {
+export async function rereadSmallDigits(block: OcrBlock, page: TagPage): Promise<OcrBlock | null> {
   const crop = await cropLine(page, block.box);
   const { glyphs, backgroundLevel } = findGlyphs(crop);
   const readMatch = async (box: BoundingBox, pattern: RegExp): Promise<string | undefined> => {
@@ -59,5 +59,5 @@ export async function rereadSmallDigits(
       box: { ...block.box, width },
     };
   }
-  return block;
+  return null;
 }

@@ -35,7 +35,7 @@ export const AMERICAS_PROFILES: Record<string, CountryProfile> = {
     phonePrefixes: '56',
     domains: 'cl',
     terms: 'boleta electrónica, sii',
-    locations: 'chile, santiago, valparaíso',
+    locations: 'santiago, valparaíso',
   },
   COP: {
     phonePrefixes: '57',

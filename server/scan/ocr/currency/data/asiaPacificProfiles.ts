@@ -4,7 +4,7 @@ export const ASIA_PACIFIC_PROFILES: Record<string, CountryProfile> = {
   JPY: {
     phonePrefixes: '81',
     domains: 'jp',
-    terms: '消費税, 領収, 税込, 税抜, 内税, 外税, 本体価格, 税达, 税拔',
+    terms: '消費税, 領収, 税込, 税抜, 内税, 外税, 本体, 税达, 税拔',
     locations: '東京, 大阪, 京都府, 横浜, 福岡, 札幌, 沖縄, tokyo, osaka, kyoto',
   },
   CNY: {

@@ -13,7 +13,7 @@ export const LANGUAGE_WORDS: Record<string, string[]> = {
   ],
   'EUR MXN ARS CLP COP PEN UYU BOB PYG CRC GTQ DOP CUP': [
     'gracias, efectivo, tarjeta, importe, precio, cantidad, fecha, cajero, propina, bebidas',
-    'postres, entradas, ensaladas, refrescos, incluido, ahorro',
+    'postres, entradas, ensaladas, refrescos, incluido, ahorro, servido, acompañado, elección, nuestr, con',
   ],
   'EUR BRL': [
     'obrigado, troco, dinheiro, cartão, preço, promoção, desconto, sobremesas, unidade, não, com o',

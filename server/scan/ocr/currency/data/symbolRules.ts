@@ -9,7 +9,7 @@ export const UNRELIABLE_SYMBOLS = new Set(
 
 /** Symbols and codes that count only beside a price. */
 export const PRICE_ONLY_SYMBOLS = new Set(
-  'bs cop dh dt fr ft gel jd kd mad ron rub tk yen yuan peso euro 元 원'.split(' ')
+  'bs cop dh dt fr ft gel jd kd mad ron rs rub tk tl yen yuan peso euro 元 원'.split(' ')
 );
 
 /** The usual meaning of a shared symbol is the first of these that it can mean. `kr` has none. */

@@ -40,10 +40,13 @@ const POSTAL_CODES: PatternTable = {
 const TAX_NUMBERS: PatternTable = {
   CHF: /CHE[- ]?\d{3}[. ]?\d{3}[. ]?\d{3}/,
   CZK: /CZ ?\d{8,10}\b/,
-  EUR: /(?:ATU ?\d{8}|\b(?:DE|PT|EL) ?\d{9}|\b(?:FR|IT) ?\d{11}|\bBE ?0\d{9}|NL ?\d{9}B\d\d)\b/,
+  EUR: /(?:ATU ?\d{8}|\b(?:DE|PT|EL|EE|LT) ?\d{9}|\b(?:FR|IT) ?\d{11}|\bBE ?0\d{9}|NL ?\d{9}B\d\d)\b/,
   GBP: /\bGB ?\d{3} ?\d{4} ?\d\d\b/,
+  INR: /\b\d\d[A-Z]{5}\d{4}[A-Z]\dZ/,
+  KRW: /(?<![\d-])\d{3}-\d\d-\d{5}(?![\d-])/,
   PLN: /NIP:? ?(?:\d-?){10}/,
   SEK: /org\W{0,2}nr\W{0,3}\d{6}-\d{4}/i,
+  THB: /(?<!\d)0[1-9]\d[357]5[0-7]\d{7}(?!\d)/,
 };
 
 const PRICE_FORMATS: PatternTable = {
@@ -53,8 +56,9 @@ const PRICE_FORMATS: PatternTable = {
   SEK: /\d:-/,
 };
 
-/** What the recognizer returns for words in scripts that it lacks: РУБ, РОССИЯ, ИТОГ, ГРН. */
+/** What the recognizer returns for words in scripts that it lacks: ΣΥΝΟΛΟ, РУБ, РОССИЯ, ГРН. */
 const MISREAD_WORDS: PatternTable = {
+  EUR: /YN[O0]A[O0]|METPHTA|\bEYP[OQ]\b/,
   RUB: /(?<![a-z])(?:py[65bes]|pocc[a-z][a9r]|[hnm]toro?)(?![a-z])/i,
   UAH: /(?<![A-Za-z])(?:[rTF]PH|CYMA)(?![A-Za-z])/,
 };
@@ -75,8 +79,16 @@ const PHONE_FORMATS: PatternTable = {
   'USD CAD': /(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d[-.])[2-9]\d\d[-.]\d{4}(?![\d-])/,
 };
 
-/** These separate the currencies that share a language, such as EUR and CHF. */
-const NUMBER_FORMATS: PatternTable = { 'EUR BRL': /(?<![\d.,])\d\d?,\d\d(?!\d)/ };
+const SHARED_TRAITS: PatternTable = {
+  'VND IDR KRW LAK KHR CLP COP PYG': /(?<![\d.,])[1-9]\d\d?[.,][05]00(?![.,]?\d)/,
+  VND: /[ạảấầậắặẹếềệịọốồộớờợụủứừựữ]/iu,
+};
+
+/** These separate the currencies that share a language or a symbol, such as EUR and CHF. */
+const NUMBER_FORMATS: PatternTable = {
+  'MXN TWD HKD DOP UYU': /\$ ?\d{3}(?![.,]?\d)/,
+  'EUR BRL': /(?<![\d.,])\d\d?,\d\d(?!\d)/,
+};
 
 /** A pattern with the `g` flag counts for each distinct match, and any other once. */
 export const TEXT_PATTERNS = [
@@ -84,6 +96,6 @@ export const TEXT_PATTERNS = [
     weight: STRONG_WEIGHT,
     tables: [SCRIPTS, POSTAL_CODES, TAX_NUMBERS, PRICE_FORMATS, MISREAD_WORDS],
   },
-  { weight: WEAK_WEIGHT, tables: [MISREAD_SIGNS, PHONE_FORMATS] },
+  { weight: WEAK_WEIGHT, tables: [MISREAD_SIGNS, PHONE_FORMATS, SHARED_TRAITS] },
   { weight: FORMAT_WEIGHT, tables: [NUMBER_FORMATS] },
 ];

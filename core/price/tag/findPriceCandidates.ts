@@ -1,3 +1,4 @@
+import type { DetachedSymbol } from './findDetachedSymbols';
 import { findMinimum } from './findMinimum';
 import { findPriceRole } from './findPriceRole';
 import type { PriceCandidate } from './tagPrice';
@@ -6,7 +7,6 @@ import type { BoundingBox } from '../../api/scan';
 import { getBoxDistance } from '../boxes';
 import { findPrices } from '../findPrices';
 import type { PrintedPrice } from '../printedPrice';
-import { findSymbolAfter } from '../symbol/findAdjacentSymbol';
 import type { TextBlock } from '../textBlock';
 
 const INTEGER_PATTERN = /^\d+$/;
@@ -17,21 +17,18 @@ function estimateBox({ text, box }: TextBlock, { start, end }: PrintedPrice): Bo
   return { ...box, x: box.x + start * characterWidth, width: (end - start) * characterWidth };
 }
 
-/** Returns the currencies of the nearest symbol that is printed as a block of its own. */
-function findDetachedSymbol(priceBox: BoundingBox, blocks: TextBlock[]): readonly string[] {
-  const symbols = blocks
-    .filter(({ box }) => getBoxDistance(box, priceBox) <= MAX_SYMBOL_DISTANCE * priceBox.height)
-    .flatMap(({ text, box }) => {
-      const symbol = findSymbolAfter(text, 0);
-      return symbol && ['', '.'].includes(text.slice(symbol.end)) ? { ...symbol, box } : [];
-    });
-  return findMinimum(symbols, ({ box }) => getBoxDistance(box, priceBox))?.currencyCodes ?? [];
+function findNearestSymbol(priceBox: BoundingBox, symbols: DetachedSymbol[]): readonly string[] {
+  const getDistance = ({ box }: DetachedSymbol): number => getBoxDistance(box, priceBox);
+  const nearSymbols = symbols.filter(
+    (symbol) => getDistance(symbol) <= MAX_SYMBOL_DISTANCE * priceBox.height
+  );
+  return findMinimum(nearSymbols, getDistance)?.currencyCodes ?? [];
 }
 
-/** Returns the positive prices of `line`. `blocks` is the text around it. */
+/** Returns the positive prices of `line`. */
 export function findPriceCandidates(
   line: TextBlock,
-  blocks: TextBlock[],
+  detachedSymbols: DetachedSymbol[],
   currencyHint?: string
 ): PriceCandidate[] {
   const isInteger = ({ start, end }: PrintedPrice): boolean =>
@@ -45,14 +42,18 @@ export function findPriceCandidates(
     const caption = `${textBefore.trim()} ${textAfter.trim()}`.trim();
     const box = estimateBox(line, price);
     const currencyCodes =
-      price.currencyCodes.length > 0 ? price.currencyCodes : findDetachedSymbol(box, blocks);
+      price.currencyCodes.length > 0
+        ? price.currencyCodes
+        : findNearestSymbol(box, detachedSymbols);
     return {
       amount: price.amount,
       hasFraction: price.hasFraction,
       currencyCodes,
       box,
       caption: { text: caption, box: line.box },
-      role: findPriceRole(textBefore + line.text.slice(price.start, price.end) + textAfter),
+      role: caption
+        ? findPriceRole(textBefore + line.text.slice(price.start, price.end) + textAfter)
+        : undefined,
       isBareInteger: isInteger(price) && currencyCodes.length === 0,
     };
   });

@@ -1,4 +1,4 @@
-import { MAX_CENTS_GAP, MIN_CENTS_HEIGHT } from './tagSettings';
+import { MAX_CENTS_GAP, MAX_SMALL_GROUP_HEIGHT, MIN_CENTS_HEIGHT } from './tagSettings';
 import type { BoundingBox } from '../../api/scan';
 import { getCenterX, getRight, isOnLine, mergeBoxes } from '../boxes';
 import { formatSmallDigits } from '../notation/formatSmallDigits';
@@ -8,6 +8,7 @@ const INTEGER = '(\\D*\\d{1,3}(?:[., ]?\\d{3})*)[.,]? ?(€?)';
 const SMALL_DIGITS = '(€?) ?[.,]?(\\d\\d0?)(?! ?(?:%|g\\b|[cm]l))(\\D*)';
 const INTEGER_PATTERN = new RegExp(`^${INTEGER}$`);
 const SMALL_DIGITS_PATTERN = new RegExp(`^${SMALL_DIGITS}$`);
+const GROUP_PATTERN = /\d{3}/;
 const SPLIT_PRICE_PATTERN = new RegExp(`^${INTEGER} ${SMALL_DIGITS}$`);
 
 /** Rewrites `149 99` as `149⁹⁹`, and `2€ 49` as `2⁴⁹€`. */
@@ -18,12 +19,14 @@ function joinText(text: string): string {
   return [integer, formatSmallDigits(digits), integerSymbol || digitsSymbol, suffix].join('');
 }
 
-function followsInteger(box: BoundingBox, integerBox: BoundingBox): boolean {
+function followsInteger({ text, box }: TextBlock, integerBox: BoundingBox): boolean {
   return (
     isOnLine(box, integerBox) &&
     box.height >= MIN_CENTS_HEIGHT * integerBox.height &&
     box.x > getCenterX(integerBox) &&
-    box.x - getRight(integerBox) <= MAX_CENTS_GAP * integerBox.height
+    box.x - getRight(integerBox) <= MAX_CENTS_GAP * integerBox.height &&
+    // A group of thousands in full size may have cents of its own.
+    (box.height <= MAX_SMALL_GROUP_HEIGHT * integerBox.height || !GROUP_PATTERN.test(text))
   );
 }
 
@@ -36,7 +39,7 @@ export function joinSmallDigits(blocks: TextBlock[]): TextBlock[] {
     if (!unusedBlocks.delete(block)) return [];
     const digits =
       INTEGER_PATTERN.test(block.text) &&
-      digitBlocks.find((other) => unusedBlocks.has(other) && followsInteger(other.box, block.box));
+      digitBlocks.find((other) => unusedBlocks.has(other) && followsInteger(other, block.box));
     if (!digits) return { text: joinText(block.text), box: block.box };
 
     unusedBlocks.delete(digits);

@@ -31,29 +31,26 @@ function findPayablePrice(headline: PriceCandidate, prices: PriceCandidate[]): P
   return substitute ?? headline;
 }
 
-function isRelatedPrice(
-  { amount, role, isBareInteger }: PriceCandidate,
-  headline: PriceCandidate
-): boolean {
-  const ratio = amount.toNumber() / headline.amount.toNumber();
+/** Another price of the same tag is near, and has a caption or the notation of `headline`. */
+function isRelatedPrice(price: PriceCandidate, headline: PriceCandidate): boolean {
+  const ratio = price.amount.toNumber() / headline.amount.toNumber();
+  const sharesSymbol = price.currencyCodes.some((code) => headline.currencyCodes.includes(code));
+  const sharesFormat = !price.isBareInteger && (price.hasFraction || !headline.hasFraction);
   return (
-    (role !== undefined || !isBareInteger) && Math.max(ratio, 1 / ratio) <= MAX_OTHER_PRICE_RATIO
+    (price.role !== undefined || sharesSymbol || sharesFormat) &&
+    Math.max(ratio, 1 / ratio) <= MAX_OTHER_PRICE_RATIO &&
+    getBoxDistance(price.box, headline.box) <= MAX_OTHER_PRICE_DISTANCE * headline.box.height
   );
 }
 
 /** Returns the prices of the most prominent tag: the payable one, then the others by prominence. */
 export function rankPrices(candidates: PriceCandidate[]): PriceCandidate[] {
-  const sorted = [...candidates].sort(
+  const [headline, ...others] = [...candidates].sort(
     (first, second) => getProminence(second) - getProminence(first)
   );
-  const [headline] = sorted;
   if (!headline) return [];
 
-  const maxDistance = MAX_OTHER_PRICE_DISTANCE * headline.box.height;
-  const prices = sorted.filter(({ box }) => getBoxDistance(box, headline.box) <= maxDistance);
+  const prices = [headline, ...others.filter((price) => isRelatedPrice(price, headline))];
   const payablePrice = findPayablePrice(headline, prices);
-  const otherPrices = prices.filter(
-    (price) => price !== payablePrice && (price === headline || isRelatedPrice(price, headline))
-  );
-  return [payablePrice, ...otherPrices];
+  return [payablePrice, ...prices.filter((price) => price !== payablePrice)];
 }

@@ -1,5 +1,6 @@
 import { attachCaptions } from './attachCaptions';
 import { countLetters } from './countLetters';
+import { findDetachedSymbols } from './findDetachedSymbols';
 import { findMinimum } from './findMinimum';
 import { findPriceCandidates } from './findPriceCandidates';
 import { findPriceRole } from './findPriceRole';
@@ -41,10 +42,11 @@ export function readTagPrices(blocks: TextBlock[], currencyHint?: string): TagPr
     .map(({ text, box }) => ({ text: normalizeCharacters(text).trim(), box }))
     .filter(({ text }) => text !== '');
 
+  const symbols = findDetachedSymbols(words);
   const candidates: PriceCandidate[] = [];
   const phrases: TagPhrase[] = [];
   for (const line of joinWords(joinSmallDigits(words))) {
-    const linePrices = findPriceCandidates(line, words, currencyHint).filter(
+    const linePrices = findPriceCandidates(line, symbols, currencyHint).filter(
       (price) => !isPartOfName(price)
     );
     if (linePrices.length > 0) candidates.push(...linePrices);

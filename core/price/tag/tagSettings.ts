@@ -5,6 +5,7 @@ export const MAX_WORD_GAP = 0.6;
 export const MIN_WORD_HEIGHT_RATIO = 0.6;
 
 export const MIN_CENTS_HEIGHT = 0.2;
+export const MAX_SMALL_GROUP_HEIGHT = 0.8;
 export const MAX_CENTS_GAP = 0.6;
 export const MAX_SYMBOL_DISTANCE = 0.8;
 export const MAX_CAPTION_DISTANCE = 1.5;

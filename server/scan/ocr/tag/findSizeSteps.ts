@@ -45,10 +45,11 @@ export function findSizeSteps(glyphs: BoundingBox[], textBox: BoundingBox): Size
       glyph.height <= MAX_INTEGER_HEIGHT * textBox.height &&
       containsCenter(textBox, glyph)
   );
-  return largeGlyphs.flatMap((glyph, index) => {
+  return largeGlyphs.flatMap((glyph) => {
     // The box starts at the text box, so that it includes a small leading currency sign.
     const lineStart = { ...glyph, x: textBox.x, width: 0 };
-    const largeBox = mergeBoxes([lineStart, ...largeGlyphs.slice(0, index + 1)]);
+    const integerGlyphs = largeGlyphs.filter((other) => getRight(other) <= getRight(glyph));
+    const largeBox = mergeBoxes([lineStart, ...integerGlyphs]);
     return findSmallRows(glyph, glyphs).map((smallBox) => ({ largeBox, smallBox }));
   });
 }

@@ -3,19 +3,23 @@ import sharp from 'sharp';
 import type { BoundingBox } from '@core/api/scan';
 import { getRight } from '@core/price/boxes';
 import { formatSmallDigits } from '@core/price/notation/formatSmallDigits';
-import { normalizeCharacters } from '@core/text/normalizeCharacters';
 
-import type { OcrBlock, RgbImage } from '../OcrPage';
+import type { OcrBlock, RecognizedText, RgbImage } from '../OcrPage';
 import { cropLine, type LineCrop } from './cropLine';
 import { findGlyphs } from './findGlyphs';
 import { findSizeSteps } from './findSizeSteps';
-import { RECOGNITION_PADDING, RECOGNITION_STRETCH } from './glyphSettings';
+import { MIN_INTEGER_CONFIDENCE, RECOGNITION_PADDING, RECOGNITION_STRETCH } from './glyphSettings';
 import type { TagPage } from './TagPage';
 
 const INTEGER_PATTERN = /^(.*\d)\W?$/;
 const SMALL_DIGITS_PATTERN = /^\D{0,2}(\d\d0?)(?!\d|%)/;
 /** Marks such as ° and " after the integer are misread small digits, not a suffix. */
 const SUFFIX_PATTERN = /[\p{L}\p{Sc}/(). ]*$/u;
+
+/** Misread cents are a small error, whereas three digits multiply the integer by 1,000. */
+function getMinConfidence(smallDigits: string): number {
+  return smallDigits.length === 2 ? 0 : MIN_INTEGER_CONFIDENCE;
+}
 
 async function isolateGlyphs(
   { data, width, height }: LineCrop,
@@ -41,15 +45,15 @@ async function isolateGlyphs(
 export async function rereadSmallDigits(block: OcrBlock, page: TagPage): Promise<OcrBlock | null> {
   const crop = await cropLine(page, block.box);
   const { glyphs, backgroundLevel } = findGlyphs(crop);
-  const readMatch = async (box: BoundingBox, pattern: RegExp): Promise<string | undefined> => {
-    const { text } = await page.recognizeLine(await isolateGlyphs(crop, box, backgroundLevel));
-    return pattern.exec(normalizeCharacters(text))?.[1];
-  };
+  const readGlyphs = async (box: BoundingBox): Promise<RecognizedText> =>
+    page.recognizeLine(await isolateGlyphs(crop, box, backgroundLevel));
 
   for (const { largeBox, smallBox } of findSizeSteps(glyphs, crop.textBox)) {
-    const smallDigits = await readMatch(smallBox, SMALL_DIGITS_PATTERN);
-    const integer = smallDigits && (await readMatch(largeBox, INTEGER_PATTERN));
-    if (!smallDigits || !integer) continue;
+    const smallText = await readGlyphs(smallBox);
+    const smallDigits = SMALL_DIGITS_PATTERN.exec(smallText.text)?.[1];
+    if (!smallDigits || smallText.confidence < getMinConfidence(smallDigits)) continue;
+    const integer = INTEGER_PATTERN.exec((await readGlyphs(largeBox)).text)?.[1];
+    if (!integer) continue;
 
     const suffix = SUFFIX_PATTERN.exec(block.text)?.[0] ?? '';
     const width = Math.max(block.box.width, (getRight(smallBox) - crop.textBox.x) / crop.scale);

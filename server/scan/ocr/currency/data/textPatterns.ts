@@ -1,4 +1,4 @@
-import { FORMAT_WEIGHT, STRONG_WEIGHT, WEAK_WEIGHT } from '../evidenceWeights';
+import { FORMAT_WEIGHT, PRICE_SYMBOL_WEIGHT, STRONG_WEIGHT, WEAK_WEIGHT } from '../evidenceWeights';
 
 /** Keys are currency codes, separated by spaces. */
 type PatternTable = Record<string, RegExp>;
@@ -51,7 +51,6 @@ const TAX_NUMBERS: PatternTable = {
 
 const PRICE_FORMATS: PatternTable = {
   'ARS CLP COP': /\$ ?\d{1,3}\.\d{3}(?![\d/])/,
-  BRL: /RS ?\d{1,4},\d\d\b/,
   CNY: /¥ ?\d{1,5}\.\d\d?\b/,
   SEK: /\d:-/,
 };
@@ -75,6 +74,9 @@ const MISREAD_SIGNS: PatternTable = {
   VND: /\d{1,3}[.,]\d00 ?d\b/g,
 };
 
+/** Before a decimal comma, RS is a misread R$ and not the rupee. */
+const MISREAD_PRICES: PatternTable = { BRL: /RS ?\d[\d.]{0,6},\d\d\b/ };
+
 const PHONE_FORMATS: PatternTable = {
   'USD CAD': /(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d[-.])[2-9]\d\d[-.]\d{4}(?![\d-])/,
 };
@@ -92,6 +94,7 @@ const NUMBER_FORMATS: PatternTable = {
 
 /** A pattern with the `g` flag counts for each distinct match, and any other once. */
 export const TEXT_PATTERNS = [
+  { weight: PRICE_SYMBOL_WEIGHT, tables: [MISREAD_PRICES] },
   {
     weight: STRONG_WEIGHT,
     tables: [SCRIPTS, POSTAL_CODES, TAX_NUMBERS, PRICE_FORMATS, MISREAD_WORDS],

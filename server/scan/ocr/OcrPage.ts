@@ -14,7 +14,10 @@ export interface RecognizedText {
   confidence: number;
 }
 
-export interface OcrBlock extends TextBlock, RecognizedText {}
+export interface OcrBlock extends TextBlock, RecognizedText {
+  /** The clockwise angle, in radians, that perspective or curled paper leaves after deskewing. */
+  tilt?: number;
+}
 
 /** The text of one photo. Boxes are in page space: the photo rotated until its text is level. */
 export interface OcrPage {

@@ -4,6 +4,7 @@ import { type Region, rotatePoint } from './geometry';
 import { readLines, type Recognize, type TextLine } from './readLines';
 
 const CJK_CHARACTER_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
+const LATIN_WORD_OR_DECIMAL_PATTERN = /[a-z]{5}|\d\.\d/i;
 
 /**
  * Columns of Japanese or Chinese read like the lines of a sideways page. They differ in that their
@@ -15,6 +16,7 @@ export async function isVerticalWriting(
   recognize: Recognize
 ): Promise<boolean> {
   const text = columns.map((column) => column.text).join('');
+  if (LATIN_WORD_OR_DECIMAL_PATTERN.test(text)) return false;
   const cjkCount = text.match(CJK_CHARACTER_PATTERN)?.length ?? 0;
   if (cjkCount <= MIN_VERTICAL_CJK_SHARE * text.length) return false;
 

@@ -13,7 +13,11 @@ export async function readPage(photo: RgbImage, models: OcrModels): Promise<OcrP
     models.recognizeRegion(photo, region)
   );
   return {
-    blocks: lines.map(({ region, ...line }) => ({ ...line, box: mapToPage(region, pageAngle) })),
+    blocks: lines.map(({ region, ...line }) => ({
+      ...line,
+      box: mapToPage(region, pageAngle),
+      tilt: region.angle - pageAngle,
+    })),
     cropRegion: (box) => sampleRegion(photo, mapToPhoto(box, pageAngle), box),
     recognizeLine: (image) =>
       models.recognizeRegion(image, mapToPhoto({ ...image, x: 0, y: 0 }, 0)),

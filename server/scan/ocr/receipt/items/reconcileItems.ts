@@ -1,0 +1,42 @@
+import { sumBy } from 'es-toolkit';
+
+import { isSameAmount } from '../arithmetic';
+import type { ItemCandidate } from './findItemCandidates';
+
+/** Returns the most likely selection of `candidates` that adds up to one of `targetSums`. */
+export function reconcileItems(
+  candidates: ItemCandidate[],
+  targetSums: number[]
+): ItemCandidate[] | undefined {
+  for (const selection of generateSelections(candidates)) {
+    const sum = sumBy(selection, ({ amount }) => amount);
+    if (targetSums.some((targetSum) => isSameAmount(sum, targetSum))) return selection;
+  }
+  return undefined;
+}
+
+function* generateSelections(candidates: ItemCandidate[]): Generator<ItemCandidate[]> {
+  const likely = candidates.filter(({ isLikely }) => isLikely);
+  yield likely;
+  // One line is misjudged.
+  for (const misjudged of candidates.toReversed()) {
+    yield candidates.filter((candidate) => candidate.isLikely !== (candidate === misjudged));
+  }
+  // One line, or each of the last lines, is a discount without a sign or a known keyword.
+  for (const [index, discount] of likely.entries()) yield likely.with(index, negate(discount));
+  yield [
+    ...likely,
+    ...candidates.slice(candidates.findLastIndex(({ isLikely }) => isLikely) + 1).map(negate),
+  ];
+  // Numbers in the header, or sums with illegible labels, surround the items.
+  for (const lines of [likely, candidates]) {
+    for (let end = 1; end <= lines.length; end++) {
+      for (let start = 0; start < Math.min(end, lines.length / 2); start++)
+        yield lines.slice(start, end);
+    }
+  }
+}
+
+function negate(candidate: ItemCandidate): ItemCandidate {
+  return { ...candidate, amount: -candidate.amount };
+}

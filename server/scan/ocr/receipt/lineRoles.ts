@@ -1,0 +1,8 @@
+import type { LineRole } from './ReceiptLine';
+
+export const TOTAL_ROLES: LineRole[] = ['due', 'total'];
+/** Lines that restate the sum of earlier lines. */
+export const SUM_ROLES: LineRole[] = [...TOTAL_ROLES, 'subtotal', 'net', 'count'];
+/** Lines that change the bill and are listed as items. */
+export const ADJUSTMENT_ROLES: LineRole[] = ['service', 'rounding', 'discount'];
+export const PAYMENT_ROLES: LineRole[] = ['cash', 'card', 'change'];

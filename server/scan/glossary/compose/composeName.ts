@@ -1,0 +1,59 @@
+import type { AppLanguage } from '@core/languages';
+
+import type { Token } from '../match/tokenizeLabel';
+import type { SourceLanguage } from '../sourceLanguages';
+import { formatName } from './formatName';
+import { PHRASE_RENDERERS } from './phraseRenderers';
+import { parseNounPhrase } from './parseNounPhrase';
+import { splitClauses } from './splitClauses';
+
+/** Marks where the object goes in a postposition such as "…抜き" (without). */
+const OBJECT_PLACEHOLDER = '…';
+
+function translateToken(token: Token, targetLanguage: AppLanguage): string {
+  return token.entry?.translations[targetLanguage] ?? token.printedText;
+}
+
+/** Unknown words stay as printed, on the side of the clause where they were. Notes come last. */
+function renderClause(
+  tokens: Token[],
+  sourceLanguage: SourceLanguage,
+  targetLanguage: AppLanguage,
+  preposition?: string
+): string {
+  const renderPhrase = PHRASE_RENDERERS[targetLanguage];
+  const listWords = (role: Token['role']): string[] =>
+    tokens
+      .filter((token) => token.role === role)
+      .map((token) => translateToken(token, targetLanguage));
+
+  const entries = tokens.map((token) => token.entry).filter((entry) => entry !== undefined);
+  const phrase = parseNounPhrase(entries, sourceLanguage, targetLanguage);
+  const words = listWords('unknown');
+  words.splice(
+    tokens[0]?.role === 'unknown' ? 1 : 0,
+    0,
+    phrase ? renderPhrase(phrase, preposition) : listWords('modifier').join(' ')
+  );
+  const text = words.join(' ').trim();
+  const notes = listWords('note').join(', ');
+  return text && notes ? `${text} (${notes})` : text + notes;
+}
+
+/** Writes `tokens` as one name with the word order and agreement of `targetLanguage`. */
+export function composeName(
+  tokens: Token[],
+  sourceLanguage: SourceLanguage,
+  targetLanguage: AppLanguage
+): string {
+  let preposition: string | undefined;
+  const clauseTexts = splitClauses(tokens).map(({ separator, tokens: clauseTokens }) => {
+    const separatorText = separator ? translateToken(separator, targetLanguage) : '';
+    if (separator?.role === 'preposition') preposition = separatorText;
+    const text = renderClause(clauseTokens, sourceLanguage, targetLanguage, preposition);
+    return separatorText.includes(OBJECT_PLACEHOLDER)
+      ? separatorText.split(OBJECT_PLACEHOLDER).join(text)
+      : `${separatorText} ${text}`;
+  });
+  return formatName(clauseTexts.join(' '));
+}

@@ -1,0 +1,82 @@
+/** In each list of replacements, the first pattern that matches applies. */
+export interface RomanceRules {
+  and: string;
+  of: string;
+  with: string;
+  femininePattern: RegExp;
+  pluralPattern: RegExp;
+  /** Modifiers that do not agree: phrases and loanwords. */
+  invariablePattern: RegExp;
+  feminineEndings: [RegExp, string][];
+  pluralEndings: [RegExp, string][];
+  elisions: [RegExp, string][];
+}
+
+const INVARIABLE_MODIFIERS =
+  'teriyaki|mini|premium|extra|halal|light|bio|maison|nature|vapeur|pression';
+
+const SPANISH_FEMININE_NOUNS =
+  'carne|leche|col|coliflor|miel|sal|nuez|nuece|piel|codorniz|sangre|mousse|crep|quiche|fondue|.*ción';
+const SPANISH_MASCULINE_NOUNS = 'tequila|vodka|matcha|moca';
+const FRENCH_FEMININE_NOUNS =
+  'eau|peau|noix|pizza|mozzarella|burrata|paella|feta|ricotta|tortilla|boisson|saint-jacque|spécialité|suggestion';
+const FRENCH_MASCULINE_NOUNS =
+  '.*age|légume|poulpe|crabe|beurre|concombre|gingembre|sucre|poivre|cidre|vinaigre|sésame|pamplemousse|vermicelle|foie|ventre|smoothie|milk-shake|cheesecake|brownie|cookie|crumble|pancake|porridge|tartare|latte|croque-.*|shiitake|steak-.*|filet|lièvre';
+
+function createFemininePattern(
+  ending: string,
+  feminineNouns: string,
+  masculineNouns: string
+): RegExp {
+  return new RegExp(`^(?!(${masculineNouns})s?$)(.*${ending}|${feminineNouns})s?$`);
+}
+
+const invariablePattern = new RegExp(` |^(${INVARIABLE_MODIFIERS})$`);
+
+export const ROMANCE_RULES: Record<'es' | 'fr', RomanceRules> = {
+  es: {
+    and: 'y',
+    of: 'de',
+    with: 'con',
+    femininePattern: createFemininePattern('a', SPANISH_FEMININE_NOUNS, SPANISH_MASCULINE_NOUNS),
+    pluralPattern: /[^úíu]s$/,
+    invariablePattern,
+    feminineEndings: [
+      [/o$/, 'a'],
+      [/és$/, 'esa'],
+      [/ol$/, 'ola'],
+      [/án$/, 'ana'],
+    ],
+    pluralEndings: [
+      [/[aeo]$/, '$&s'],
+      [/és$/, 'eses'],
+      [/án$/, 'anes'],
+      [/$/, 'es'],
+    ],
+    elisions: [],
+  },
+  fr: {
+    and: 'et',
+    of: 'de',
+    with: 'avec',
+    femininePattern: createFemininePattern('e', FRENCH_FEMININE_NOUNS, FRENCH_MASCULINE_NOUNS),
+    pluralPattern: /^(?!(jus|ananas|maïs|radis|cassis|couscous|houmous|anis|dos)$).*(s|ux)$/,
+    invariablePattern,
+    feminineEndings: [
+      [/^frais$/, 'fraîche'],
+      [/^blanc$/, 'blanche'],
+      [/^sec$/, 'sèche'],
+      [/^grec$/, 'grecque'],
+      [/^doux$/, 'douce'],
+      [/eux$/, 'euse'],
+      [/er$/, 'ère'],
+      [/e([ln])$/, 'e$1$1e'],
+      [/e?$/, 'e'],
+    ],
+    pluralEndings: [
+      [/al$/, 'aux'],
+      [/[^sx]$/, '$&s'],
+    ],
+    elisions: [[/^de (?=[aeiouéœ]|hu|herb)/, 'd’']],
+  },
+};

@@ -1,0 +1,27 @@
+import type { Lexicon } from '../lexicon/buildLexicon';
+import type { FoldedText } from '../lexicon/foldText';
+import { stemWord } from '../lexicon/morphology';
+import { splitWords } from '../lexicon/spans';
+import { findUnambiguousEntry } from './findUnambiguousEntry';
+import type { Match } from './Match';
+
+const MAX_PHRASE_WORD_COUNT = 4;
+
+/** Finds the phrases of `text` that differ from a term only in number, gender or case. */
+export function findInflectedMatches(text: FoldedText, lexicon: Lexicon): Match[] {
+  const words = splitWords(text).map(({ start, end }) => ({
+    start,
+    end,
+    stem: stemWord(text.key.slice(start, end), lexicon.language),
+  }));
+  const matches: Match[] = [];
+  words.forEach(({ start }, wordIndex) => {
+    let phraseStem = '';
+    for (const { end, stem } of words.slice(wordIndex, wordIndex + MAX_PHRASE_WORD_COUNT)) {
+      phraseStem += stem;
+      const entry = findUnambiguousEntry(lexicon.entriesByStem.get(phraseStem) ?? []);
+      if (entry) matches.push({ start, end, entry, kind: 'inflected' });
+    }
+  });
+  return matches;
+}

@@ -4,9 +4,14 @@ import { parsePairCode } from '../currency/currencyPair';
 
 const SIGNIFICANT_DIGIT_COUNT = 8;
 
+function compareByDate(first: DailyRate, second: DailyRate): number {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
+}
+
 /**
  * Returns a point for each date on which either currency has a rate, carrying the other forward.
- * `dailyRates` is in date order; rates before `startDate` yield the point at `startDate`.
+ * Rates before `startDate` yield the point at `startDate`.
  */
 export function calculatePairHistory(
   pair: string,
@@ -17,7 +22,7 @@ export function calculatePairHistory(
   const currentRates = new Map([[BASE_CURRENCY, 1]]);
   const pairRatesByDate = new Map<string, number>();
 
-  for (const { code, date, rate } of dailyRates) {
+  for (const { code, date, rate } of [...dailyRates].sort(compareByDate)) {
     currentRates.set(code, rate);
     const fromRate = currentRates.get(from);
     const toRate = currentRates.get(to);

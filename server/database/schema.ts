@@ -6,6 +6,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 const dailyRateColumns = {
@@ -29,6 +30,12 @@ export const historyCoverage = pgTable('history_coverage', {
   base: text('base').primaryKey(),
   startDate: date('start_date').notNull(),
   endDate: date('end_date').notNull(),
+});
+
+/** Changes with each write to `daily_rates`, which invalidates every instance's history cache. */
+export const historyRevision = pgTable('history_revision', {
+  base: text('base').primaryKey(),
+  revision: uuid('revision').notNull().defaultRandom(),
 });
 
 export const scanUsage = pgTable(

@@ -3,21 +3,20 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { getRangeStartDate } from '@core/api/getRangeStartDate';
 import { historyQuerySchema } from '@core/api/history';
-import { parsePairCode } from '@core/currency/currencyPair';
-import { calculatePairHistory } from '@core/rate/calculatePairHistory';
 
-import { findPairRates } from './findPairRates';
 import type { Database } from '../database/Database';
-import { encodeJson, sendEncodedJson } from '../http/encodedJson';
+import { sendEncodedJson } from '../http/encodedJson';
 import { getUtcDate } from '../utcDate';
+import { createHistoryLoader } from './createHistoryLoader';
 
 export function registerHistoryRoute(server: FastifyInstance, database: Database): void {
+  const loadHistory = createHistoryLoader(database);
+
   server
     .withTypeProvider<ZodTypeProvider>()
     .get('/history', { schema: { querystring: historyQuerySchema } }, async (request, reply) => {
       const { pair, range } = request.query;
-      const startDate = getRangeStartDate(range, getUtcDate());
-      const rates = await findPairRates(database, parsePairCode(pair), startDate);
-      return sendEncodedJson(reply, encodeJson(calculatePairHistory(pair, rates, startDate)));
+      const history = await loadHistory(pair, getRangeStartDate(range, getUtcDate()));
+      return sendEncodedJson(reply, history);
     });
 }

@@ -1,5 +1,6 @@
 import { spawnScript } from '@test/server/spawnScript';
 import { startDatabaseProxy } from '@test/server/startDatabaseProxy';
+import { startLoginRefusingStub } from '@test/server/startLoginRefusingStub';
 
 import { createTemporaryDatabaseUrl } from '../createTemporaryDatabaseUrl';
 
@@ -22,3 +23,18 @@ it('names DATABASE_URL and dev:fake when PostgreSQL is unreachable', async () =>
   expect(await exitCode).toBe(1);
   expect(getOutput()).toMatch(/Start PostgreSQL, or set DATABASE_URL.*npm run dev:fake/s);
 });
+
+it.each(['dev/backend/checkDatabase.ts', 'dev/server.ts'])(
+  '%s explains a refused login without the password',
+  async (scriptPath) => {
+    const address = await startLoginRefusingStub();
+
+    const { exitCode, getOutput } = spawnScript(scriptPath, {
+      DATABASE_URL: `postgres://app:hunter2@${address}/pennyglass`,
+    });
+
+    expect(await exitCode).toBe(1);
+    expect(getOutput()).toContain('Correct the user and password in DATABASE_URL.');
+    expect(getOutput()).not.toContain('hunter2');
+  }
+);

@@ -57,6 +57,18 @@ it('keeps eight significant digits of a very small rate', async () => {
   expect(body[0].rate).toBe(6.6666667e-9);
 });
 
+it('serves a rate that another instance revised after the response was cached', async () => {
+  const { url } = await startTestServer(databaseUrl);
+  const { database: otherDatabase } = await startTestServer(databaseUrl);
+  await saveDailyRates(otherDatabase, [{ code: 'EUR', date: '2026-01-05', rate: 0.8 }]);
+  await fetchJson(`${url}/history?pair=USDEUR&range=7D`);
+
+  await saveDailyRates(otherDatabase, [{ code: 'EUR', date: '2026-01-05', rate: 0.9 }]);
+
+  const { body } = await fetchJson(`${url}/history?pair=USDEUR&range=7D`);
+  expect(body).toMatchObject([{ rate: 0.9 }]);
+});
+
 it('returns no points before the backfill has stored any', async () => {
   expect(await fetchHistory('pair=EURUSD&range=1Y')).toMatchObject({ status: 200, body: [] });
 });

@@ -1,9 +1,9 @@
 import { ne, sql } from 'drizzle-orm';
 
-import type { DailyRate } from '@core/rate/dailyRate';
+import { BASE_CURRENCY, type DailyRate } from '@core/rate/dailyRate';
 
 import type { QueryExecutor } from '../../database/Database';
-import { dailyRates } from '../../database/schema';
+import { dailyRates, historyRevision } from '../../database/schema';
 
 /** Inserts new rates and overwrites revised ones. */
 export async function saveDailyRates(executor: QueryExecutor, rates: DailyRate[]): Promise<void> {
@@ -20,4 +20,9 @@ export async function saveDailyRates(executor: QueryExecutor, rates: DailyRate[]
       set: { rate: sql`excluded.rate` },
       setWhere: ne(dailyRates.rate, sql`excluded.rate`),
     });
+
+  await executor
+    .insert(historyRevision)
+    .values({ base: BASE_CURRENCY })
+    .onConflictDoUpdate({ target: historyRevision.base, set: { revision: sql`default` } });
 }

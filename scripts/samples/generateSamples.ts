@@ -3,6 +3,8 @@ import { pathToFileURL } from 'node:url';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../findChromium';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../dev/samples');
 const JPEG_QUALITY = 80;
 const VIEWPORTS = {
@@ -13,7 +15,7 @@ const VIEWPORTS = {
 
 /** Renders each HTML scene of this directory to a JPEG. Requires the Noto CJK and DejaVu fonts. */
 async function generateSamples(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const [name, viewport] of Object.entries(VIEWPORTS)) {
     const page = await browser.newPage({ viewport });
     await page.goto(pathToFileURL(path.join(__dirname, `${name}.html`)).href);

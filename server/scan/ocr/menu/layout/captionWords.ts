@@ -1,0 +1,15 @@
+/** Japanese menus print the price without tax, then the one to pay after this word. */
+export const TAX_INCLUDED_CAPTIONS = ['税込', '税达', '税迅', '税'];
+
+/** Words that label one of the prices of a dish, as `foldText` returns them. */
+export const CAPTION_WORDS = [
+  ...TAX_INCLUDED_CAPTIONS,
+  's m l xl sm md lg reg small medium large regular half full single double',
+  'glass bottle cup bowl pint hot ice iced',
+  'klein mittel gross glas flasche',
+  'petit petite moyen moyenne grand verre bouteille pichet',
+  'piccola piccolo media medio normale grande maxi calice bottiglia',
+  'chica chico pequena pequeno mediana mediano familiar tapa racion copa botella',
+  'meia inteira taca garrafa nho vua lon kecil sedang besar',
+  '小 中 大 並 大盛 小份 中份 大份 小碗 大碗 小杯 中杯 大杯',
+].flatMap((words) => words.split(' '));

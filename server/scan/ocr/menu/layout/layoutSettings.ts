@@ -1,0 +1,42 @@
+// Lengths are in line heights.
+
+/** The recognizer reads scripts that it does not know as digits, with less confidence than this. */
+export const MIN_PRICE_CONFIDENCE = 0.7;
+/** How many times larger or smaller than the median a price in the menu's usual notation can be. */
+export const MAX_USUAL_PRICE_RATIO = 60;
+/** The same for another notation, where a lost decimal mark is the likelier cause. */
+export const MAX_UNUSUAL_PRICE_RATIO = 15;
+export const MIN_PRICE_COUNT_FOR_MEDIAN = 4;
+
+/** The widest gap between the words or the spaced letters of one line. */
+export const MAX_WORD_GAP = 1;
+export const MAX_LETTER_GAP = 5;
+/** In glyph heights. A narrower block holds one character. */
+export const MAX_LETTER_WIDTH = 1.8;
+export const MIN_ITEM_NUMBER_COUNT = 3;
+
+/** Perspective and careless typesetting move a price up to this far from the row of its name. */
+export const MAX_ROW_OFFSET = 1;
+/** The costs of a pairing are added to its row offset. */
+export const DESCRIPTION_COST = 0.4;
+export const UNPAIRED_COST = 1.5;
+export const MAX_SIZE_GAP = 7;
+/** The names have their own column when more than this share of the rows has a second line. */
+export const MIN_NAME_COLUMN_SHARE = 0.8;
+
+/** The widest gap between two lines of one dish. */
+export const MAX_LINE_GAP = 1.3;
+/** A price that stands alone below its dish can be further from it. */
+export const MAX_PRICE_GAP = 2;
+/** Relative to the largest line of its paragraph. */
+export const MIN_TITLE_SCALE = 0.75;
+
+/** Relative to the median name. */
+export const MIN_HEADING_SCALE = 1.2;
+export const MIN_PLAIN_HEADING_SCALE = 0.95;
+export const MIN_HEADING_GAP = 0.2;
+export const MAX_HEADING_LENGTH = 45;
+
+export const MAX_NAME_LENGTH = 60;
+/** Less confident text is probably in a script that the first pass does not know. */
+export const MIN_LEGIBLE_CONFIDENCE = 0.8;

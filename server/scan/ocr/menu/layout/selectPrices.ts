@@ -1,0 +1,65 @@
+import { groupBy, maxBy } from 'es-toolkit';
+
+import { isDescription } from './isDescription';
+import {
+  MAX_UNUSUAL_PRICE_RATIO,
+  MAX_USUAL_PRICE_RATIO,
+  MIN_PRICE_COUNT_FOR_MEDIAN,
+} from './layoutSettings';
+import { getMedian } from '../../statistics';
+import { findLeftNeighbor, findRightNeighbor, getHorizontalGap } from '../boxGeometry';
+import type { MenuBlock, MenuPrice } from '../MenuEntry';
+
+function isBareInteger({ block, start, end }: MenuPrice): boolean {
+  return /^-?\d+$/.test(block.text.slice(start, end));
+}
+
+function getStyle(price: MenuPrice): string {
+  return [isBareInteger(price), price.hasFraction, price.isInline].join();
+}
+
+/** An item number precedes a name; a volume or a vintage ends a name that has its own price. */
+function isPartOfName(price: MenuPrice, candidates: MenuPrice[], blocks: MenuBlock[]): boolean {
+  const isPriceBlock = (block: MenuBlock): boolean =>
+    candidates.some((candidate) => candidate.block === block && !candidate.isInline);
+  const left = findLeftNeighbor(price.block, blocks);
+  const right = findRightNeighbor(price.block, blocks);
+  if (!right) return false;
+  const isBracketed = /^[)）]/.test(price.block.text.slice(price.end));
+  if (price.isInline)
+    return isPriceBlock(right) && (isBracketed || price.currencyCodes.length === 0);
+  if (!isBareInteger(price) || isPriceBlock(right)) return false;
+  return (
+    !left || (isPriceBlock(left) && getHorizontalGap(price, right) < getHorizontalGap(price, left))
+  );
+}
+
+/** Rejects house numbers, page numbers and the surcharges inside descriptions. */
+function fitsLayout(price: MenuPrice, usualPrices: MenuPrice[], blocks: MenuBlock[]): boolean {
+  if (usualPrices.includes(price)) return true;
+  if (price.isInline) return !isBareInteger(price) && !isDescription(price.block);
+  if (usualPrices.some((usual) => getHorizontalGap(usual, price) < 0)) return true;
+  const left = findLeftNeighbor(price.block, blocks);
+  return !isBareInteger(price) && !(left && isDescription(left));
+}
+
+function fitsMagnitude(price: MenuPrice, usualPrices: MenuPrice[]): boolean {
+  if (usualPrices.length < MIN_PRICE_COUNT_FOR_MEDIAN) return true;
+  const ratio =
+    price.amount.toNumber() / getMedian(usualPrices.map(({ amount }) => amount.toNumber()));
+  const isUsualNotation = usualPrices.some((usual) => usual.hasFraction === price.hasFraction);
+  return (
+    Math.max(ratio, 1 / ratio) <=
+    (isUsualNotation ? MAX_USUAL_PRICE_RATIO : MAX_UNUSUAL_PRICE_RATIO)
+  );
+}
+
+/** Keeps the `candidates` that agree with how this menu prints most of its prices. */
+export function selectPrices(candidates: MenuPrice[], blocks: MenuBlock[]): MenuPrice[] {
+  const prices = candidates.filter((price) => !isPartOfName(price, candidates, blocks));
+  const usualPrices =
+    maxBy(Object.values(groupBy(prices, getStyle)), (group) => group.length) ?? [];
+  return prices.filter(
+    (price) => fitsLayout(price, usualPrices, blocks) && fitsMagnitude(price, usualPrices)
+  );
+}

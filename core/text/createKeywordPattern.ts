@@ -9,11 +9,20 @@ function isWholeWord(keyword: string): boolean {
   return keyword.length <= MAX_WHOLE_WORD_LENGTH && isWordLetter(keyword.charAt(0));
 }
 
+function createSource(text: string): string {
+  return text.replace(REGEXP_SYNTAX_PATTERN, '\\$&').replace(/ /g, ' ?');
+}
+
+/** Hermes tries every alternative at every offset, so they are grouped by their first character. */
 function joinAlternatives(keywords: string[]): string {
-  const sources = keywords.map((keyword) =>
-    keyword.replace(REGEXP_SYNTAX_PATTERN, '\\$&').replace(/ /g, ' ?')
-  );
-  return sources.join('|') || NEVER_MATCHING_SOURCE;
+  const initials = new Set(keywords.map((keyword) => keyword.charAt(0)));
+  const groups = Array.from(initials, (initial) => {
+    const endings = keywords
+      .filter((keyword) => keyword.startsWith(initial))
+      .map((keyword) => createSource(keyword.slice(1)));
+    return `${createSource(initial)}(?:${endings.join('|')})`;
+  });
+  return groups.join('|') || NEVER_MATCHING_SOURCE;
 }
 
 /**

@@ -25,7 +25,7 @@ const CJK_NUMBER_START = `(?!${CJK_MULTIPLIER} ?\\d)`;
 
 const SPACE_GROUPED_NUMBER = '[1-9]\\d{0,2}(?: \\d{3}){1,5}(?:[.,]\\d+)?(?![.,]?\\d)';
 /** A dot after a word or after another dot ends an abbreviation or a dot leader. */
-const FRACTION_ONLY_NUMBER = '(?<=^|[\\s$£€(-])(?<!\\. )\\.\\d\\d(?![.,]?\\d)';
+const FRACTION_ONLY_NUMBER = '(?<=^|[\\s$£€(-])(?<![.,] )[.,]\\d\\d?(?![.,]?\\d)';
 const SEPARATED_NUMBER = "\\d(?:[.,']?\\d)*";
 const DECIMAL_NUMBER = `${SPACE_GROUPED_NUMBER}|${FRACTION_ONLY_NUMBER}|${SEPARATED_NUMBER}`;
 

@@ -11,6 +11,7 @@ const TAX_CLASS = '\\d{1,6}[.,]\\d\\d g';
 const SIZE_LIST = `(?<=\\b[smr] )${QUANTITY} l`;
 const SPACED_LETTER_MEASURE = `(?!${TAX_CLASS}|${SIZE_LIST})${QUANTITY} [gl]${WORD_END}`;
 const COUNT = `\\d{1,4}[${CJK_COUNTERS}]|\\d\\d?(?:月| ?[x×]${WORD_END})`;
+const MONTH_AND_YEAR = '[01]?\\d/20[2-4]\\d';
 const DATE = '\\d{1,4}[-/]\\d\\d?[-/](?:20)?\\d\\d|\\d{1,4}\\.\\d\\d?\\.\\d{2,4}';
 const TIME = `${CLOCK}(?::\\d\\d| ?- ?${CLOCK})|\\d\\d?(?:[:.]\\d\\d)? ?(?:am|pm|uhr)${WORD_END}`;
 const PHONE_NUMBER =
@@ -22,7 +23,7 @@ const NON_PRICES = [
   MEASURE,
   SPACED_LETTER_MEASURE,
   COUNT,
-  `(?:${DATE})(?![.,]?\\d)(?: {0,2}${CLOCK}(?::\\d\\d)?)?`,
+  `(?:${DATE}|${MONTH_AND_YEAR})(?![.,]?\\d)(?: {0,2}${CLOCK}(?::\\d\\d)?)?`,
   TIME,
   PHONE_NUMBER,
   INTERNATIONAL_PHONE_NUMBER,

@@ -21,6 +21,7 @@ export const SCALE_SUFFIXES: ScaleSuffix[] = [
   { pattern: createPattern('\\d{1,3} k'), factor: 1e3 },
   { pattern: createPattern(`${SHORT_NUMBER}(?:tr| ?(?:jt|juta|triệu|млн))`), factor: 1e6 },
   { pattern: createPattern(`${SHORT_NUMBER} ?lakhs?`), factor: 1e5 },
+  { pattern: createPattern("[\\d,']{1,12} ?(?:toman|تومان)"), factor: 10, currencyCodes: ['IRR'] },
   {
     pattern: createPattern('\\d{1,3}(?:\\.\\d)? ?(?:¢|cents?)|\\d\\dc'),
     factor: 0.01,

@@ -76,7 +76,7 @@ export const EXTRA_SYMBOLS: Record<string, string> = {
 export const MISREAD_SYMBOLS: Record<string, string> = {
   CNY: 'Y',
   CZK: 'Kc',
-  JPY: 'Y',
+  JPY: 'Y F',
   KRW: 'W',
   PLN: 'zl z1 zt',
   RUB: 'P py6 pyб',
@@ -87,7 +87,7 @@ export const MISREAD_SYMBOLS: Record<string, string> = {
 
 /** These are also ordinary words, so they count only in upper case or with a matching hint. */
 export const WORD_LIKE_SYMBOLS = new Set(
-  'all ar bam bob cop cup da din gel imp kip le mad mop pen ro ron rub sos top try'.split(' ')
+  'all ar bam bob cop cup da din gel imp kip km le mad mop pen ro ron rub sos top try'.split(' ')
 );
 
 /** Any other single Latin letter is more often a size or a tax class, and needs a matching hint. */

@@ -2,7 +2,6 @@ import { countLetters } from './countLetters';
 import { findMinimum } from './findMinimum';
 import type { TagPhrase } from './tagPrice';
 import {
-  MAX_PRODUCT_NAME_DISTANCE,
   MAX_WORD_GAP,
   MIN_NAME_LETTER_COUNT,
   MIN_NAME_LINE_HEIGHT_RATIO,
@@ -26,10 +25,7 @@ function scoreName({ text, box }: TextBlock, priceBox: BoundingBox): number {
 /** Returns the largest, longest phrase near `priceBox`, with the lines that continue it. */
 export function findProductName(priceBox: BoundingBox, phrases: TagPhrase[]): TextBlock | null {
   const names = phrases.filter(
-    ({ text, box, role }) =>
-      !role &&
-      getBoxDistance(box, priceBox) <= MAX_PRODUCT_NAME_DISTANCE * priceBox.height &&
-      countLetters(text) >= MIN_NAME_LETTER_COUNT
+    ({ text, role }) => !role && countLetters(text) >= MIN_NAME_LETTER_COUNT
   );
   const name = findMinimum(names, (phrase) => -scoreName(phrase, priceBox));
   if (!name) return null;

@@ -2,7 +2,8 @@ import type { PriceRole } from './roleKeywords';
 import type { PriceCandidate } from './tagPrice';
 import {
   BARE_INTEGER_WEIGHT,
-  MAX_OTHER_PRICE_DISTANCE,
+  MAX_TAG_DISTANCE,
+  MAX_BARE_INTEGER_RATIO,
   MAX_OTHER_PRICE_RATIO,
   MAX_UNCONDITIONAL_PRICE_RATIO,
   SECONDARY_ROLE_WEIGHT,
@@ -34,12 +35,14 @@ function findPayablePrice(headline: PriceCandidate, prices: PriceCandidate[]): P
 /** Another price of the same tag is near, and has a caption or the notation of `headline`. */
 function isRelatedPrice(price: PriceCandidate, headline: PriceCandidate): boolean {
   const ratio = price.amount.toNumber() / headline.amount.toNumber();
+  const maxRatio = price.isBareInteger ? MAX_BARE_INTEGER_RATIO : MAX_OTHER_PRICE_RATIO;
   const sharesSymbol = price.currencyCodes.some((code) => headline.currencyCodes.includes(code));
   const sharesFormat = !price.isBareInteger && (price.hasFraction || !headline.hasFraction);
   return (
     (price.role !== undefined || sharesSymbol || sharesFormat) &&
-    Math.max(ratio, 1 / ratio) <= MAX_OTHER_PRICE_RATIO &&
-    getBoxDistance(price.box, headline.box) <= MAX_OTHER_PRICE_DISTANCE * headline.box.height
+    ratio !== 1 &&
+    Math.max(ratio, 1 / ratio) <= maxRatio &&
+    getBoxDistance(price.box, headline.box) <= MAX_TAG_DISTANCE * headline.box.height
   );
 }
 

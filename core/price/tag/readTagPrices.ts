@@ -9,15 +9,11 @@ import { joinSmallDigits } from './joinSmallDigits';
 import { joinWords } from './joinWords';
 import { rankPrices } from './rankPrices';
 import { restoreMergedCents } from './restoreMergedCents';
+import { selectTagLines } from './selectTagLines';
 import type { PriceCandidate, TagPhrase, TagPrice } from './tagPrice';
-import { MIN_BARE_INTEGER_HEIGHT_RATIO, MIN_NAME_LETTER_COUNT } from './tagSettings';
+import { MIN_BARE_INTEGER_HEIGHT_RATIO } from './tagSettings';
 import { normalizeCharacters } from '../../text/normalizeCharacters';
 import type { TextBlock } from '../textBlock';
-
-/** An integer among ordinary words, as in "Merlot 2019", is not a price. */
-function isPartOfName({ isBareInteger, role, caption }: PriceCandidate): boolean {
-  return isBareInteger && !role && countLetters(caption.text) >= MIN_NAME_LETTER_COUNT;
-}
 
 function isSmallPrint({ isBareInteger, role, box }: PriceCandidate, blocks: TextBlock[]): boolean {
   const isMuchTallerNumber = (block: TextBlock): boolean =>
@@ -43,12 +39,13 @@ export function readTagPrices(blocks: TextBlock[], currencyHint?: string): TagPr
     .filter(({ text }) => text !== '');
 
   const symbols = findDetachedSymbols(words);
+  const findCandidates = (line: TextBlock): PriceCandidate[] =>
+    findPriceCandidates(line, symbols, currencyHint);
+
   const candidates: PriceCandidate[] = [];
   const phrases: TagPhrase[] = [];
-  for (const line of joinWords(joinSmallDigits(words))) {
-    const linePrices = findPriceCandidates(line, symbols, currencyHint).filter(
-      (price) => !isPartOfName(price)
-    );
+  for (const line of selectTagLines(joinWords(joinSmallDigits(words)), findCandidates)) {
+    const linePrices = findCandidates(line);
     if (linePrices.length > 0) candidates.push(...linePrices);
     else phrases.push({ ...line, role: findPriceRole(line.text) });
   }

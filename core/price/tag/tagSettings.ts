@@ -9,9 +9,8 @@ export const MAX_SMALL_GROUP_HEIGHT = 0.8;
 export const MAX_CENTS_GAP = 0.6;
 export const MAX_SYMBOL_DISTANCE = 0.8;
 export const MAX_CAPTION_DISTANCE = 1.5;
-export const MAX_PRODUCT_NAME_DISTANCE = 4;
-/** A price further from the first one belongs to another tag. */
-export const MAX_OTHER_PRICE_DISTANCE = 4;
+/** Text further from a price belongs to another tag. */
+export const MAX_TAG_DISTANCE = 4;
 
 /** Captions other than units precede their price, so one below a price counts as further away. */
 export const TRAILING_CAPTION_PENALTY = 2;
@@ -27,8 +26,9 @@ export const SECONDARY_ROLE_WEIGHT = 0.55;
 export const MAX_UNCONDITIONAL_PRICE_RATIO = 2.5;
 /** A number that differs from the first price by more than this factor is no related price. */
 export const MAX_OTHER_PRICE_RATIO = 100;
-/** No package holds this many kilograms or litres. */
-export const MAX_UNIT_COUNT = 21;
+export const MAX_BARE_INTEGER_RATIO = 10;
+/** The largest sacks and drums in shops hold fewer than this many kilograms or litres. */
+export const MAX_UNIT_COUNT = 26;
 
 export const MIN_NAME_LETTER_COUNT = 3;
 /** More letters or a greater height than these make a line no more likely to be the name. */

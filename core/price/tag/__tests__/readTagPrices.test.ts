@@ -66,15 +66,19 @@ describe('readTagPrices', () => {
     });
 
     it('restores merged cents that the unit price contradicts', () => {
-      const blocks = createBlocks(['3190', 0, 0, 80], ['127.60 pr kg', 0, 90, 20]);
+      const blocks = createBlocks(['5990', 0, 0, 80], ['119.80 pr kg', 0, 90, 20]);
 
-      expect(readAmounts(blocks)).toEqual([31.9, 127.6]);
+      expect(readAmounts(blocks)).toEqual([59.9, 119.8]);
     });
 
-    it('keeps an integer that agrees with the unit price', () => {
-      const blocks = createBlocks(['199', 0, 0, 80], ['19,90 za 100 g', 0, 90, 20]);
+    it.each([
+      ['199', '19,90 za kg', 199],
+      ['129 kr', '5,16/kg', 129],
+      ['1980円', '100g当たり 39.6円', 1980],
+    ])('keeps the integer %s of a large package at %s', (text, unitText, expected) => {
+      const blocks = createBlocks([text, 0, 0, 80], [unitText, 0, 90, 20]);
 
-      expect(readAmounts(blocks)).toEqual([199, 19.9]);
+      expect(readAmounts(blocks)[0]).toBe(expected);
     });
   });
 

@@ -9,6 +9,8 @@ import { restoreSmallDigits } from './restoreSmallDigits';
 import type { TagPage } from './TagPage';
 
 const LONG_INTEGER_PATTERN = /^\d{3,}$/;
+/** No recognizer reads Cyrillic, so the names on these tags come back as Latin lookalikes. */
+const CYRILLIC_CURRENCY_CODES = ['BYN', 'KGS', 'KZT', 'MKD', 'MNT', 'RUB', 'UAH'];
 
 /** Such a number probably includes cents that were not separated, and is 100 times too large. */
 function isUncertainInteger(priceBox: BoundingBox, blocks: OcrBlock[]): boolean {
@@ -34,8 +36,9 @@ export async function extractTagItems(
   const prices = readTagPrices(blocks, currencyCode);
   if (prices[0] && isUncertainInteger(prices[0].box, blocks)) return [];
 
+  const isCyrillic = CYRILLIC_CURRENCY_CODES.includes(currencyCode ?? '');
   return prices.map(({ amount, box, label, labelBox }) => ({
-    label: labelBox && isLegible(labelBox, blocks) ? label : '',
+    label: !isCyrillic && labelBox && isLegible(labelBox, blocks) ? label : '',
     translatedLabel: null,
     amount: amount.toNumber(),
     labelBoundingBox: labelBox,

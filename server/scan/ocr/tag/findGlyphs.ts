@@ -3,10 +3,10 @@ import { Image } from 'paddleocr';
 import type { BoundingBox } from '@core/api/scan';
 import { getBottom, getRight } from '@core/price/boxes';
 
-import { getMean, getMedian } from '../statistics';
+import { splitLevels } from '../splitLevels';
+import { getMedian } from '../statistics';
 import type { LineCrop } from './cropLine';
 
-const THRESHOLD_ITERATION_COUNT = 3;
 const THRESHOLD_SAMPLE_INSET = 0.2;
 
 interface LineGlyphs {
@@ -47,23 +47,12 @@ function getCenterLevels(crop: LineCrop): number[] {
   });
 }
 
-/** The isodata method: the midpoint between the mean dark and the mean light level. */
-function findThreshold(levels: number[]): number {
-  let threshold = getMean(levels);
-  for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
-    const darkLevels = levels.filter((level) => level < threshold);
-    const lightLevels = levels.filter((level) => level >= threshold);
-    threshold = (getMean(darkLevels) + getMean(lightLevels)) / 2;
-  }
-  return threshold;
-}
-
 /** Separates the ink of `crop` from its background, whichever of the two is darker. */
 export function findGlyphs(crop: LineCrop): LineGlyphs {
-  const threshold = findThreshold(getCenterLevels(crop));
+  const { threshold } = splitLevels(Uint8Array.from(getCenterLevels(crop)));
   const backgroundLevel = measureBackground(crop);
-  const isBackgroundDark = backgroundLevel < threshold;
-  const isInk = (level: number): boolean => level < threshold !== isBackgroundDark;
+  const isBackgroundDark = backgroundLevel <= threshold;
+  const isInk = (level: number): boolean => level <= threshold !== isBackgroundDark;
 
   const mask = crop.data.map((level) => Number(isInk(level)));
   const glyphs = new Image(crop.width, crop.height, 1, mask)

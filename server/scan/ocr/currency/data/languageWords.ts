@@ -5,11 +5,11 @@
 export const LANGUAGE_WORDS: Record<string, string[]> = {
   'EUR CHF': [
     'mwst, rechnung, quittung, kassenbon, summe, betrag, rückgeld, vielen dank, tisch, preis',
-    'angebot, getränke, speisen, mit, und, oder, vom',
+    'angebot, statt, grundpreis, getränke, speisen, mit, und, oder, vom',
     'totale, importo, contanti, pagamento elettronico, grazie, tavolo, prezzo, offerta, bevande',
   ],
   'EUR CHF CAD MAD TND XOF XPF': [
-    'tva, ttc, merci, montant, espèces, caisse, prix, boissons, formule, avec, aux, et',
+    'tva, ttc, merci, montant, espèces, caisse, prix, au kilo, le kg, boissons, formule, avec, aux, et',
   ],
   'EUR MXN ARS CLP COP PEN UYU BOB PYG CRC GTQ DOP CUP': [
     'gracias, efectivo, tarjeta, importe, precio, cantidad, fecha, cajero, propina, bebidas',
@@ -27,7 +27,7 @@ export const LANGUAGE_WORDS: Record<string, string[]> = {
   SEK: ['kvitto, att betala, belopp, välkommen, tack för, öppet, och, styck'],
   NOK: ['å betale, beløp, takk, åpningstider'],
   DKK: ['at betale, beløb, tak for, åbningstider'],
-  'NOK DKK': ['kvittering, tilbud, velkommen, pr stk, pr. stk, pr/stk'],
+  'NOK DKK': ['kvittering, tilbud, førpris, velkommen, pr stk, pr. stk, pr/stk'],
   'SEK DKK': ['moms'],
   ISK: ['samtals, kvittun, takk fyrir, tilboð'],
   PLN: ['sprzedaż, gotówka, reszta, razem, do zapłaty, dziękujemy, promocja, napoje, zupy, szt'],

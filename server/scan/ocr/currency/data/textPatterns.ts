@@ -82,7 +82,7 @@ const PHONE_FORMATS: PatternTable = {
 };
 
 const SHARED_TRAITS: PatternTable = {
-  'VND IDR KRW LAK KHR CLP COP PYG': /(?<![\d.,])[1-9]\d\d?[.,][05]00(?![.,]?\d)/,
+  'VND IDR KRW LAK KHR CLP COP PYG': /(?<![\d.,])[1-9]\d{0,2}[.,]\d[089]0(?![.,]?\d)/,
   VND: /[ạảấầậắặẹếềệịọốồộớờợụủứừựữ]/iu,
 };
 

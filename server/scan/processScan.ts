@@ -1,8 +1,8 @@
 import type { ScanRequest, ScanResponse } from '@core/api/scan';
 
+import { prepareImage } from './prepareImage';
 import type { ScanExtractor } from './ScanExtractor';
 import { assertBelowDailyLimit, countScan } from './scanUsage';
-import { validateImage } from './validateImage';
 import { ApiError } from '../ApiError';
 import type { Database } from '../database/Database';
 
@@ -18,8 +18,7 @@ export async function processScan(
   signal: AbortSignal
 ): Promise<ScanResponse> {
   await assertBelowDailyLimit(database, installationId);
-  const image = Buffer.from(imageBase64, 'base64');
-  await validateImage(image, signal);
+  const image = await prepareImage(Buffer.from(imageBase64, 'base64'), signal);
 
   const scan = await scanExtractor.extractScan({ ...parameters, image }, signal);
   if (scan.items.length === 0 && scan.totals.total === null) {

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { createImage } from '@test/server/createImage';
 import { postScan } from '@test/server/postScan';
 import { rejectOnAbort } from '@test/server/rejectOnAbort';
@@ -22,6 +24,15 @@ it('passes the decoded image and the parameters to the extractor', async () => {
   await postScan(url, { image, fields });
 
   expect(scanExtractor.extractScan.mock.calls[0][0]).toEqual({ image, ...fields });
+});
+
+it('downscales a large photo to 4 megapixels for the extractor', async () => {
+  const { url, scanExtractor } = await startTestServer(databaseUrl);
+
+  await postScan(url, { image: await createImage(2000, 8000).jpeg().toBuffer() });
+
+  const [{ image }] = scanExtractor.extractScan.mock.calls[0];
+  expect(await sharp(image).metadata()).toMatchObject({ width: 1000, height: 4000 });
 });
 
 it('answers no_prices_found for a scan without items or a total', async () => {

@@ -1,0 +1,10 @@
+export { prepareDatabase, type AppDatabase } from './prepareDatabase';
+export { SINGLE_ROW_ID } from './schema/columns';
+export * from './schema/convertInput';
+export * from './schema/customRules';
+export * from './schema/entitlement';
+export * from './schema/history';
+export * from './schema/rateSeries';
+export * from './schema/rateSnapshot';
+export * from './schema/scans';
+export * from './schema/settings';

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { SegmentThumb } from './SegmentThumb';
+import { Text } from './Text';
+
+/** Divided equally among the segments; a longer label widens its own segment. */
+const MIN_TRACK_WIDTH = 264;
+
+interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  options: SegmentOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** Pill tabs with a sliding thumb. They scroll when long labels or large text do not fit. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const [widthsByValue, setWidthsByValue] = useState<Record<string, number>>({});
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const thumbWidth = widthsByValue[value];
+  const thumbX = options
+    .slice(0, selectedIndex)
+    .reduce((sum, option) => sum + (widthsByValue[option.value] ?? 0), 0);
+
+  return (
+    <View className="overflow-hidden rounded-full bg-surface-subtle">
+      <ScrollView
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow px-1">
+        <View role="tablist" className="grow flex-row">
+          {thumbWidth !== undefined && <SegmentThumb x={thumbX} width={thumbWidth} />}
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            const color = isSelected ? 'background' : 'foreground-secondary';
+            return (
+              <Pressable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={option.accessibilityLabel}
+                onPress={() => onChange(option.value)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setWidthsByValue((widths) => ({ ...widths, [option.value]: layout.width }))
+                }
+                style={{ minWidth: MIN_TRACK_WIDTH / options.length }}
+                className="min-h-11 grow flex-row items-center justify-center gap-0.5 p-2 active:opacity-70">
+                <Text variant="label" color={color} numberOfLines={1}>
+                  {option.label}
+                </Text>
+                {option.icon && <Icon name={option.icon} size={11} color={color} />}
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

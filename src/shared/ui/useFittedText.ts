@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { TYPOGRAPHY, type TextVariant } from '../theme';
+
+/** Upper bounds of Inter's advance widths, in em. The first matching pattern applies. */
+const GLYPH_WIDTHS: [pattern: RegExp, width: number][] = [
+  [/[\s.,'’I]/, 0.29],
+  [/[\d$€£¥+−×÷()]/, 0.66],
+  [/[A-LN-VX-Za-z]/, 0.76],
+];
+const WIDEST_GLYPH_WIDTH = 1.04;
+
+interface FittedText {
+  /** The width that the text needs at its full size. */
+  naturalWidth: number;
+  fontSize: number;
+  /** Attach to the container whose width limits the text. */
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+function getGlyphWidth(character: string): number {
+  return GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST_GLYPH_WIDTH;
+}
+
+/** Shrinks one line of figures to its container. TextInput has no `adjustsFontSizeToFit`. */
+export function useFittedText(text: string, variant: TextVariant): FittedText {
+  const { fontSize, letterSpacing, maxScale } = TYPOGRAPHY[variant];
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxScale);
+  const [widthLimit, setWidthLimit] = useState(Infinity);
+
+  const glyphWidths = [...text].map((glyph) => getGlyphWidth(glyph) * fontSize + letterSpacing / 2);
+  const naturalWidth = Math.ceil(glyphWidths.reduce((sum, width) => sum + width, 1) * fontScale);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isLimited = layout.width > 0 && Math.ceil(layout.width) < naturalWidth;
+    setWidthLimit(isLimited ? layout.width : Infinity);
+  }
+
+  return {
+    naturalWidth,
+    fontSize: fontSize * Math.min(1, widthLimit / naturalWidth),
+    onLayout: handleLayout,
+  };
+}

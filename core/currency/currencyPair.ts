@@ -34,3 +34,7 @@ export const pairCodeSchema = z.string().refine((pairCode) => {
   const { from, to } = parsePairCode(pairCode);
   return isCurrencyCode(from) && isCurrencyCode(to);
 }, 'Expected two catalog currency codes, such as EURUSD');
+
+export function isSamePair(first: CurrencyPair, second: CurrencyPair): boolean {
+  return first.from === second.from && first.to === second.to;
+}

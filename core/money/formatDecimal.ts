@@ -20,3 +20,8 @@ export function formatDecimal(decimalText: string, locale: string): string {
     ? groupedDigits
     : groupedDigits + decimalMark + fractionDigits;
 }
+
+/** Returns `decimalText` as a number field shows it: the locale's decimal mark and no grouping. */
+export function formatEditableDecimal(decimalText: string, locale: string): string {
+  return decimalText.replace('.', getNumberFormat(locale).decimalMark);
+}

@@ -2,11 +2,11 @@ import type { AppLanguage } from '@core/languages';
 
 /** Quoted currencies that CLDR does not list as legal tender, with their regions. */
 export const EXTRA_CURRENCY_REGIONS: Record<string, string[]> = {
-  CNH: ['CN'],
+  CNH: [],
   GGP: ['GG'],
   IMP: ['IM'],
   JEP: ['JE'],
-  SVC: ['SV'],
+  SVC: [],
   XAG: [],
   XAU: [],
   XDR: [],
@@ -14,8 +14,8 @@ export const EXTRA_CURRENCY_REGIONS: Record<string, string[]> = {
   XPT: [],
 };
 
-/** Currencies whose issuer is not their most populous region. */
-export const FLAG_REGION_OVERRIDES: Record<string, string> = { EUR: 'EU' };
+/** Flags that differ from that of the currency's most populous region. */
+export const FLAG_REGION_OVERRIDES: Record<string, string> = { CNH: 'CN', EUR: 'EU', SVC: 'SV' };
 
 /** Names that CLDR lacks. */
 export const EXTRA_CURRENCY_NAMES: Record<AppLanguage, Record<string, string>> = {

@@ -1,0 +1,2 @@
+export { saveConvertInput, type ConvertInput } from './api/convertInputQueries';
+export { useConvertInput } from './model/useConvertInput';

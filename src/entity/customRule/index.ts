@@ -1,0 +1,2 @@
+export { deleteCustomRule, getCustomRules, saveCustomRule } from './api/customRuleQueries';
+export { useCustomRules } from './model/useCustomRules';

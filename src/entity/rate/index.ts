@@ -1,0 +1,3 @@
+export { getRateSnapshot, saveRateSnapshot } from './api/rateSnapshotQueries';
+export { refreshRates } from './model/refreshRates';
+export { useRateSnapshot } from './model/useRateSnapshot';

@@ -1,0 +1,6 @@
+export { costBreakdown } from './model/costBreakdown';
+export { useCurrentAmount } from './model/useCurrentAmount';
+export { useQuote, useQuoteLookup } from './model/useQuote';
+export { useTravelPair } from './model/useTravelPair';
+export { RateNote } from './ui/RateNote';
+export { YouPayBadge } from './ui/YouPayBadge';

@@ -1,9 +1,13 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const layerConfig = require('./scripts/eslintLayerConfig');
+
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '.cache', 'dist', 'ios', 'android', '**/migrations']),
+  globalIgnores(['**/.expo', '.cache', 'dist', 'ios', 'android', '**/migrations', '**/generated']),
   expoConfig,
+  layerConfig,
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {

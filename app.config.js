@@ -1,0 +1,88 @@
+// Lets this file load the TypeScript palette.
+require('tsx/cjs');
+
+const path = require('node:path');
+
+const { APP_LANGUAGES } = require('./core/languages.ts');
+const { version } = require('./package.json');
+const { PALETTE } = require('./src/shared/theme/palette.ts');
+
+const APPLICATION_ID = 'app.pennyglass';
+const FONT_FACES = { 400: '400Regular', 600: '600SemiBold', 700: '700Bold' };
+
+// Paths are absolute because dev/app.config.js re-exports this config from another directory.
+function resolveAsset(fileName) {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+const fontDefinitions = Object.entries(FONT_FACES).map(([weight, face]) => ({
+  path: require.resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`),
+  weight: Number(weight),
+}));
+
+const locales = Object.fromEntries(
+  APP_LANGUAGES.map((language) => {
+    const permissions = require(`./src/shared/i18n/locales/${language}/permissions.json`);
+    const ios = {
+      NSCameraUsageDescription: permissions.camera,
+      NSPhotoLibraryUsageDescription: permissions.photos,
+    };
+    return [language === 'zh' ? 'zh-Hans' : language, { ios }];
+  })
+);
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = locales.en.ios;
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Pennyglass',
+  slug: 'pennyglass',
+  scheme: 'pennyglass',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolveAsset('icon.png'),
+  locales,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset('adaptive-icon.png'),
+      monochromeImage: resolveAsset('adaptive-icon.png'),
+      backgroundColor: PALETTE.light.brand,
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-background-task',
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: fontDefinitions.map((definition) => definition.path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions }] },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: resolveAsset('splash.png'), imageWidth: 200, backgroundColor: PALETTE.light.brand },
+    ],
+  ],
+};

@@ -1,0 +1,33 @@
+import type { AxiosInstance } from 'axios';
+
+import type { DeviceServices } from '~/shared/services';
+import { showToast } from '~/shared/ui';
+
+import { createBrowserOcrEngine } from './createBrowserOcrEngine';
+import { createBrowserPhotoStore } from './createBrowserPhotoStore';
+import { loadBrowserFonts } from './loadBrowserFonts';
+import { openBrowserDatabase } from './openBrowserDatabase';
+
+async function downloadCsvFile(fileName: string, content: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+  link.download = fileName;
+  link.click();
+}
+
+/** Builds the stand-ins for the services that only a phone has. */
+export async function createBrowserServices(apiClient: AxiosInstance): Promise<DeviceServices> {
+  const [database, photoStore] = await Promise.all([
+    openBrowserDatabase(),
+    createBrowserPhotoStore(),
+    loadBrowserFonts(),
+  ]);
+  return {
+    database,
+    photoStore,
+    ocrEngine: createBrowserOcrEngine(apiClient),
+    shareCsvFile: downloadCsvFile,
+    openSystemSettings: async () =>
+      showToast({ message: 'Allow the camera in the site settings of your browser.' }),
+  };
+}

@@ -1,0 +1,3 @@
+export default function Scaffold(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
+export { SettingsView as default } from '~/view/settings';

@@ -1,0 +1,1 @@
+export { AddCurrencyView as default } from '~/view/currencyPicker';

@@ -1,0 +1,1 @@
+export { CurrencyPickerView as default } from '~/view/currencyPicker';

@@ -1,0 +1,1 @@
+export { LanguageView as default } from '~/view/settings';

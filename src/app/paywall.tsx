@@ -1,0 +1,1 @@
+export { PaywallView as default } from '~/view/paywall';

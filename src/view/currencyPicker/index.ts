@@ -1,0 +1,2 @@
+export { AddCurrencyView } from './ui/AddCurrencyView';
+export { CurrencyPickerView } from './ui/CurrencyPickerView';

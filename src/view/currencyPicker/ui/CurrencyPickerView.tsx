@@ -1,0 +1,26 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { currencyPicker } from '~/entity/currency';
+
+import { CurrencyListScreen } from './CurrencyListScreen';
+import { CurrencyOption } from './CurrencyOption';
+
+export function CurrencyPickerView(): ReactNode {
+  const { input, closeModal } = currencyPicker.useSession();
+  if (!input) return <Redirect href="/" />;
+
+  return (
+    <CurrencyListScreen
+      title={input.title}
+      renderOption={(code) => (
+        <CurrencyOption
+          code={code}
+          role="radio"
+          isSelected={code === input.selectedCode}
+          onPress={() => closeModal(code)}
+        />
+      )}
+    />
+  );
+}

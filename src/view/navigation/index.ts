@@ -1,0 +1,3 @@
+export { NotFoundView } from './ui/NotFoundView';
+export { RootNavigator } from './ui/RootNavigator';
+export { TabNavigator } from './ui/TabNavigator';

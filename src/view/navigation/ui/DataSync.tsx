@@ -1,0 +1,9 @@
+import { useEntitlementSync } from '~/entity/entitlement';
+import { useRateRefresh } from '~/feature/rateRefresh';
+
+/** Keeps the stored data current on every screen. A leaf, so that its updates re-render nothing. */
+export function DataSync(): null {
+  useRateRefresh();
+  useEntitlementSync();
+  return null;
+}

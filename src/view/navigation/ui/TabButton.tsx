@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, PressableScale, Text } from '~/shared/ui';
+
+import type { Tab } from '../model/tabs';
+
+interface TabButtonProps {
+  tab: Tab;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const color = isSelected ? 'primary' : 'foreground-secondary';
+  return (
+    <PressableScale
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="min-w-[56px] grow items-center gap-0.5 px-0.5 pb-1.5 pt-2">
+      <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
+      <Text variant="tab" color={color} numberOfLines={1}>
+        {t(tab.titleKey)}
+      </Text>
+    </PressableScale>
+  );
+}

@@ -1,0 +1,1 @@
+export { PaywallView } from './ui/PaywallView';

@@ -1,0 +1,2 @@
+export { LanguageView } from './ui/LanguageView';
+export { SettingsView } from './ui/SettingsView';

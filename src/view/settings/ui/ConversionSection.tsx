@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getApplicableRules } from '@core/money/customRule';
+import { currencyPicker } from '~/entity/currency';
+import { useCustomRules } from '~/entity/customRule';
+import { useEntitlement } from '~/entity/entitlement';
+import { getLanguageName, useSettings } from '~/entity/settings';
+import { useStorageMutation } from '~/shared/services';
+import { ListRow, ListSection } from '~/shared/ui';
+
+import { changeHomeCurrency } from '../model/changeHomeCurrency';
+
+export function ConversionSection(): ReactNode {
+  const { t } = useTranslation();
+  const { homeCurrency, language } = useSettings();
+  const ruleCount = getApplicableRules(useCustomRules(), useEntitlement().isPro).length;
+  const homeCurrencyChange = useStorageMutation(changeHomeCurrency);
+
+  async function pickHomeCurrency(): Promise<void> {
+    const code = await currencyPicker.openModal({
+      title: t('settings.homeCurrency'),
+      selectedCode: homeCurrency,
+    });
+    if (code) homeCurrencyChange.mutate(code);
+  }
+
+  return (
+    <ListSection title={t('settings.conversion')}>
+      <ListRow
+        icon="home"
+        title={t('settings.homeCurrency')}
+        value={homeCurrency}
+        onPress={pickHomeCurrency}
+      />
+      <ListRow
+        icon="language"
+        title={t('settings.language')}
+        value={getLanguageName(language)}
+        onPress={() => router.navigate('/language')}
+      />
+      <ListRow
+        icon="card"
+        title={t('settings.rules')}
+        value={ruleCount > 0 ? t('settings.activeRules', { count: ruleCount }) : undefined}
+        onPress={() => router.navigate('/rules')}
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,28 @@
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { initializeI18n } from '~/shared/i18n';
+
+import { mockServer } from './mockServer';
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeAll(async () => {
+  mockServer.listen({ onUnhandledRequest: 'error' });
+  await initializeI18n();
+});
+
+beforeEach(() => {
+  // The app logs each handled failure as a warning, and many tests cause one.
+  jest.spyOn(console, 'warn').mockImplementation();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+});
+
+afterEach(() => {
+  mockServer.resetHandlers();
+  jest.useRealTimers();
+});
+
+afterAll(() => mockServer.close());

@@ -1,4 +1,4 @@
-import { foldText } from './lexicon/foldText';
+import { foldLabel } from './lexicon/foldLabel';
 import type { MatchKind } from './match/Match';
 import { matchTerms } from './match/matchTerms';
 import type { SourceLanguage } from './sourceLanguages';
@@ -12,10 +12,10 @@ const WEIGHT_BY_KIND: Record<MatchKind, number> = {
 
 /** Returns the share of the letters of `text`, 0 to 1, that are terms of `sourceLanguage`. */
 export function scoreRecognition(text: string, sourceLanguage: SourceLanguage): number {
-  const foldedText = foldText(text);
-  const weightedLength = matchTerms(foldedText, sourceLanguage).reduce(
+  const foldedLabel = foldLabel(text);
+  const weightedLength = matchTerms(foldedLabel, sourceLanguage).reduce(
     (sum, match) => sum + (match.end - match.start) * WEIGHT_BY_KIND[match.kind],
     0
   );
-  return weightedLength / Math.max(foldedText.key.length, 1);
+  return weightedLength / Math.max(foldedLabel.key.length, 1);
 }

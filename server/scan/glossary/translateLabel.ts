@@ -1,6 +1,7 @@
 import type { AppLanguage } from '@core/languages';
 
 import { composeName } from './compose/composeName';
+import { CONNECTOR_ROLES } from './lexicon/GlossaryEntry';
 import { type Token, tokenizeLabel } from './match/tokenizeLabel';
 import type { SourceLanguage } from './sourceLanguages';
 
@@ -11,7 +12,9 @@ interface LabelTranslation {
   description?: string;
 }
 
-const CONTENT_ROLES: Token['role'][] = ['dish', 'ingredient', 'part', 'modifier', 'note'];
+function isContentTerm({ entry }: Token): boolean {
+  return entry !== undefined && !CONNECTOR_ROLES.includes(entry.role);
+}
 
 function countWords(tokens: Token[]): number {
   return tokens.reduce((sum, token) => sum + token.wordCount, 0);
@@ -30,7 +33,7 @@ export function translateLabel(
   targetLanguage: AppLanguage
 ): LabelTranslation | null {
   const tokens = tokenizeLabel(label, sourceLanguage);
-  const knownWordCount = countWords(tokens.filter((token) => CONTENT_ROLES.includes(token.role)));
+  const knownWordCount = countWords(tokens.filter(isContentTerm));
   const unknownWordCount = countWords(tokens.filter((token) => token.role === 'unknown'));
   if (knownWordCount === 0 || unknownWordCount > knownWordCount) return null;
 

@@ -1,7 +1,9 @@
+import type { NounRole } from '../lexicon/GlossaryEntry';
+
 /** A translated noun with what describes it: "grilled" + "chicken" + "breast". */
 export interface NounPhrase {
   noun: string;
-  role: 'dish' | 'ingredient' | 'part';
+  role: NounRole;
   modifiers: string[];
   /** What the noun is made of or cut from: the chicken in "chicken soup". */
   sources: NounPhrase[];

@@ -11,7 +11,8 @@ import { splitClauses } from './splitClauses';
 const OBJECT_PLACEHOLDER = '…';
 
 function translateToken(token: Token, targetLanguage: AppLanguage): string {
-  return token.entry?.translations[targetLanguage] ?? token.printedText;
+  const text = token.entry?.translations[targetLanguage] ?? token.printedText;
+  return token.quantity ? `${token.quantity} ${text}` : text;
 }
 
 /** Unknown words stay as printed, on the side of the clause where they were. Notes come last. */
@@ -22,18 +23,18 @@ function renderClause(
   preposition?: string
 ): string {
   const renderPhrase = PHRASE_RENDERERS[targetLanguage];
-  const listWords = (role: Token['role']): string[] =>
+  const listWords = (...roles: Token['role'][]): string[] =>
     tokens
-      .filter((token) => token.role === role)
+      .filter((token) => roles.includes(token.role))
       .map((token) => translateToken(token, targetLanguage));
 
   const entries = tokens.map((token) => token.entry).filter((entry) => entry !== undefined);
   const phrase = parseNounPhrase(entries, sourceLanguage, targetLanguage);
   const words = listWords('unknown');
   words.splice(
-    tokens[0]?.role === 'unknown' ? 1 : 0,
+    tokens.find((token) => token.role !== 'filler')?.role === 'unknown' ? 1 : 0,
     0,
-    phrase ? renderPhrase(phrase, preposition) : listWords('modifier').join(' ')
+    phrase ? renderPhrase(phrase, preposition) : listWords('style', 'modifier').join(' ')
   );
   const text = words.join(' ').trim();
   const notes = listWords('note').join(', ');
@@ -46,14 +47,21 @@ export function composeName(
   sourceLanguage: SourceLanguage,
   targetLanguage: AppLanguage
 ): string {
+  const texts: string[] = [];
   let preposition: string | undefined;
-  const clauseTexts = splitClauses(tokens).map(({ separator, tokens: clauseTokens }) => {
+  let closingText = '';
+  for (const { separator, tokens: clauseTokens } of splitClauses(tokens, sourceLanguage)) {
     const separatorText = separator ? translateToken(separator, targetLanguage) : '';
+    const [openingText = '', nextClosingText = ''] = separatorText.split(OBJECT_PLACEHOLDER);
     if (separator?.role === 'preposition') preposition = separatorText;
-    const text = renderClause(clauseTokens, sourceLanguage, targetLanguage, preposition);
-    return separatorText.includes(OBJECT_PLACEHOLDER)
-      ? separatorText.split(OBJECT_PLACEHOLDER).join(text)
-      : `${separatorText} ${text}`;
-  });
-  return formatName(clauseTexts.join(' '));
+    if (separator?.role !== 'conjunction') {
+      texts.push(closingText);
+      closingText = nextClosingText;
+    }
+    texts.push(
+      openingText,
+      renderClause(clauseTokens, sourceLanguage, targetLanguage, preposition)
+    );
+  }
+  return formatName([...texts, closingText].join(' '));
 }

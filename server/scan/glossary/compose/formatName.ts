@@ -6,12 +6,10 @@ const SURPLUS_SPACE_PATTERN = new RegExp(
   [SPACE_BETWEEN_CJK, SPACE_BEFORE_CLOSING, SPACE_AFTER_OPENING].join('|'),
   'g'
 );
-const FULL_WIDTH_PUNCTUATION_PATTERN = /[，：＋＆（）]/g;
 
 /** Normalizes the spaces and punctuation of `text` and capitalizes its first letter. */
 export function formatName(text: string): string {
   return text
-    .replace(FULL_WIDTH_PUNCTUATION_PATTERN, (punctuation) => punctuation.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(SURPLUS_SPACE_PATTERN, '')
     .trim()

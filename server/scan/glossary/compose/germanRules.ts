@@ -26,6 +26,9 @@ export const ADJECTIVE_ENDINGS: Record<'nominative' | 'dative', Record<GermanGen
   dative: { masculine: 'em', feminine: 'er', neuter: 'em', plural: 'en' },
 };
 
+/** The plurals that add -n in the dative. */
+export const DATIVE_PLURAL_PATTERN = /(?<!l)er?$/;
+
 export const DATIVE_PREPOSITIONS = ['mit', 'in', 'auf'];
 
 /** How a noun changes as the first part of a compound. The first pattern that matches applies. */

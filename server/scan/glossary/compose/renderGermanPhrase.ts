@@ -1,6 +1,7 @@
 import {
   ADJECTIVE_ENDINGS,
   COMPOUND_FORMS,
+  DATIVE_PLURAL_PATTERN,
   DATIVE_PREPOSITIONS,
   getGermanGender,
 } from './germanRules';
@@ -29,13 +30,16 @@ function mergeCompound(phrase: NounPhrase): NounPhrase {
 export function renderGermanPhrase(phrase: NounPhrase, preposition = ''): string {
   const { noun, modifiers, sources, additions } = mergeCompound(phrase);
   const grammaticalCase = DATIVE_PREPOSITIONS.includes(preposition) ? 'dative' : 'nominative';
-  const ending = ADJECTIVE_ENDINGS[grammaticalCase][getGermanGender(noun)];
+  const gender = getGermanGender(noun);
+  const ending = ADJECTIVE_ENDINGS[grammaticalCase][gender];
+  const isDativePlural = grammaticalCase === 'dative' && gender === 'plural';
+  const declinedNoun = isDativePlural ? noun.replace(DATIVE_PLURAL_PATTERN, '$&n') : noun;
   const prefixes = modifiers.filter((modifier) => modifier.endsWith('-'));
   const adjectives = modifiers.filter((modifier) => !/ |-$/.test(modifier));
   const dependents = [...sources, ...additions].map((item) => renderGermanPhrase(item, 'mit'));
   return joinWords([
     ...adjectives.map((adjective) => adjective.replace(/el$/, 'l') + ending),
-    prefixes.join('') + noun.replace(LEADING_ADJECTIVE_ENDING_PATTERN, ending),
+    prefixes.join('') + declinedNoun.replace(LEADING_ADJECTIVE_ENDING_PATTERN, ending),
     ...modifiers.filter((modifier) => modifier.includes(' ')),
     dependents.length > 0 && `mit ${joinList(dependents, 'und')}`,
   ]);

@@ -1,36 +1,50 @@
 import type { NounPhrase } from './NounPhrase';
 import { applyFirstRule, joinList, joinWords } from './words';
-import { ROMANCE_RULES, type RomanceRules } from './romanceRules';
+import type { RomanceRules } from './romanceRules';
 
-/** Inflects `modifier` for the gender and number of the first word of `noun`. */
+/** The first word of a Spanish or French name is its head. */
+function getAgreement(
+  noun: string,
+  rules: RomanceRules
+): Record<'isFeminine' | 'isPlural', boolean> {
+  const [headWord = ''] = noun.toLowerCase().split(' ');
+  return {
+    isFeminine: rules.femininePattern.test(headWord),
+    isPlural: rules.pluralPattern.test(headWord),
+  };
+}
+
 function inflectModifier(modifier: string, noun: string, rules: RomanceRules): string {
   if (rules.invariablePattern.test(modifier)) return modifier;
-  const [headWord = ''] = noun.toLowerCase().split(' ');
-  const gendered = rules.femininePattern.test(headWord)
-    ? applyFirstRule(modifier, rules.feminineEndings)
-    : modifier;
-  return rules.pluralPattern.test(headWord)
-    ? applyFirstRule(gendered, rules.pluralEndings)
-    : gendered;
+  const { isFeminine, isPlural } = getAgreement(noun, rules);
+  const gendered = isFeminine ? applyFirstRule(modifier, rules.feminineEndings) : modifier;
+  return isPlural ? applyFirstRule(gendered, rules.pluralEndings) : gendered;
+}
+
+function renderList(preposition: string, phrases: NounPhrase[], rules: RomanceRules): string {
+  if (phrases.length === 0) return '';
+  const texts = phrases.map((phrase) => renderRomancePhrase(phrase, rules));
+  return applyFirstRule(`${preposition} ${joinList(texts, rules.and)}`, rules.elisions);
+}
+
+function selectSourcePreposition({ noun, role, sources }: NounPhrase, rules: RomanceRules): string {
+  const [source] = sources;
+  if (!source || role !== 'dish' || rules.madeOfPattern.test(noun)) return rules.of;
+  const { isFeminine, isPlural } = getAgreement(source.noun, rules);
+  if (isPlural) return rules.flavouredWith.plural;
+  return rules.flavouredWith[isFeminine ? 'feminine' : 'masculine'];
 }
 
 /** Spanish and French put the noun first: "pechuga de pollo frita con ajo". */
-export function renderRomancePhrase(phrase: NounPhrase, language: 'es' | 'fr'): string {
-  const rules = ROMANCE_RULES[language];
-  const renderList = (preposition: string, phrases: NounPhrase[]): string | false => {
-    const texts = phrases.map((dependent) => renderRomancePhrase(dependent, language));
-    return (
-      texts.length > 0 &&
-      applyFirstRule(`${preposition} ${joinList(texts, rules.and)}`, rules.elisions)
-    );
-  };
+export function renderRomancePhrase(phrase: NounPhrase, rules: RomanceRules): string {
+  const { noun, role, sources, additions } = phrase;
   const modifiers = phrase.modifiers
-    .map((modifier) => inflectModifier(modifier, phrase.noun, rules))
+    .map((modifier) => inflectModifier(modifier, noun, rules))
     .reverse();
-  const sourceText = renderList(phrase.isNamedDish ? rules.with : rules.of, phrase.sources);
+  const sourceText = renderList(selectSourcePreposition(phrase, rules), sources, rules);
   return joinWords([
-    phrase.noun,
-    ...(phrase.role === 'part' ? [sourceText, ...modifiers] : [...modifiers, sourceText]),
-    renderList(rules.with, phrase.additions),
+    noun,
+    ...(role === 'dish' ? [...modifiers, sourceText] : [sourceText, ...modifiers]),
+    renderList(rules.with, additions, rules),
   ]);
 }

@@ -3,6 +3,9 @@ export interface RomanceRules {
   and: string;
   of: string;
   with: string;
+  /** The dishes that are made of their ingredient ("jus de"), not flavoured with it ("riz au"). */
+  madeOfPattern: RegExp;
+  flavouredWith: Record<'masculine' | 'feminine' | 'plural', string>;
   femininePattern: RegExp;
   pluralPattern: RegExp;
   /** Modifiers that do not agree: phrases and loanwords. */
@@ -38,6 +41,9 @@ export const ROMANCE_RULES: Record<'es' | 'fr', RomanceRules> = {
     and: 'y',
     of: 'de',
     with: 'con',
+    madeOfPattern:
+      /^(?!arroz|fideos|bol |pasta|espaguetis|macarrones|ñoquis|pan$|tostada|café|.* de )/,
+    flavouredWith: { masculine: 'con', feminine: 'con', plural: 'con' },
     femininePattern: createFemininePattern('a', SPANISH_FEMININE_NOUNS, SPANISH_MASCULINE_NOUNS),
     pluralPattern: /[^úíu]s$/,
     invariablePattern,
@@ -59,6 +65,9 @@ export const ROMANCE_RULES: Record<'es' | 'fr', RomanceRules> = {
     and: 'et',
     of: 'de',
     with: 'avec',
+    madeOfPattern:
+      /^(jus|assiette|salade|soupe|velouté|bouillon|brochettes|tartare|carpaccio|sashimi|tempura|ragoût|curry|purée|gratin|terrine|pâté|poêlée|beignets|croquettes|compote|rôti|saté)$/,
+    flavouredWith: { masculine: 'au', feminine: 'à la', plural: 'aux' },
     femininePattern: createFemininePattern('e', FRENCH_FEMININE_NOUNS, FRENCH_MASCULINE_NOUNS),
     pluralPattern: /^(?!(jus|ananas|maïs|radis|cassis|couscous|houmous|anis|dos)$).*(s|ux)$/,
     invariablePattern,
@@ -77,6 +86,9 @@ export const ROMANCE_RULES: Record<'es' | 'fr', RomanceRules> = {
       [/al$/, 'aux'],
       [/[^sx]$/, '$&s'],
     ],
-    elisions: [[/^de (?=[aeiouéœ]|hu|herb)/, 'd’']],
+    elisions: [
+      [/^de (?=[aeiouéœ]|hu|herb)/, 'd’'],
+      [/^(au|à la) (?=[aeiouéœ]|hu)/, 'à l’'],
+    ],
   },
 };

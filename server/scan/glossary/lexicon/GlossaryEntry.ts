@@ -1,19 +1,28 @@
 import type { AppLanguage } from '@core/languages';
 
-/**
- * How an entry combines with its neighbours. A `dish` heads a name (soup); a `part` binds to one
- * ingredient (breast, sauce); a `note` goes in parentheses (large); a `filler` is dropped (of, the).
- */
-export const ROLES = [
-  'dish',
+const NOUN_ROLES = [
+  'dish', // Heads a name: soup.
   'ingredient',
-  'part',
-  'modifier',
-  'note',
+  'part', // Binds to one ingredient: breast, sauce.
+  'side', // Follows a dish after "with": French fries.
+  'condiment', // Follows a dish or an ingredient after "with": mayonnaise.
+] as const;
+
+export type NounRole = (typeof NOUN_ROLES)[number];
+
+/** How an entry combines with its neighbours. */
+export const ROLES = [
+  ...NOUN_ROLES,
+  'modifier', // Describes the nearest noun: grilled.
+  'style', // Describes the whole dish: homemade, iced.
+  'note', // Goes in parentheses: large.
+  'unit', // A note that needs a number before it: pieces.
   'conjunction',
   'preposition',
-  'filler',
+  'filler', // Has no translation: of, the.
 ] as const;
+
+export const CONNECTOR_ROLES: GlossaryEntry['role'][] = ['conjunction', 'preposition', 'filler'];
 
 export interface GlossaryEntry {
   role: (typeof ROLES)[number];
@@ -26,4 +35,10 @@ export interface GlossaryEntry {
 export interface Spelling {
   text: string;
   entry: GlossaryEntry;
+  /** A derived form or a translation, which yields to a listed spelling with the same letters. */
+  isFallback?: boolean;
+}
+
+export function isNounRole(role: string): role is NounRole {
+  return NOUN_ROLES.some((nounRole) => nounRole === role);
 }

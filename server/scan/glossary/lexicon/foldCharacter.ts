@@ -1,5 +1,7 @@
 import { Converter } from 'opencc-js/t2cn';
 
+import { foldText } from '@core/text/foldText';
+
 import { memoize } from './memoize';
 import { LATIN_SCRIPT, type Script, SCRIPTS } from './scripts';
 
@@ -7,21 +9,26 @@ interface FoldedCharacter {
   /** Empty for a space, a digit, punctuation or a combining mark. */
   letters: string;
   marks: string;
+  /** These vowels belong to the next or the previous consonant: no term ends between the two. */
+  isLeadingVowel: boolean;
+  isTrailingVowel: boolean;
   script: Script;
 }
 
 /** Latin accents, Thai tone marks and kana voicing marks: what OCR drops or confuses most. */
-const MARK_PATTERN = /[\u0300-\u036f\u0e47-\u0e4c\u3099\u309a]/g;
+const MARK_PATTERN = /[\u0300-\u036f\u0e47-\u0e4c\u3099\u309ađ]/g;
 const NON_LETTER_PATTERN = /[^\p{L}\p{M}]/gu;
+const THAI_LEADING_VOWEL_PATTERN = /[\u0e40-\u0e44]/;
+const TRAILING_VOWEL_PATTERN = /[\u0e30-\u0e3aー]/;
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
-/** Letters that Unicode does not decompose, small kana, and kana that OCR reads as Han. */
+/** Small kana, and characters that OCR returns for a similar kana or Han character. */
 // prettier-ignore
 const REPLACEMENTS: Record<string, string> = {
-  ß: 'ss', œ: 'oe', æ: 'ae', đ: 'd\u0335', ı: 'i',
   ァ: 'ア', ィ: 'イ', ゥ: 'ウ', ェ: 'エ', ォ: 'オ', ッ: 'ツ', ャ: 'ヤ', ュ: 'ユ', ョ: 'ヨ',
-  一: 'ー', 力: 'カ', 口: 'ロ', 二: 'ニ', 夕: 'タ', 卜: 'ト', 工: 'エ', 才: 'オ', 八: 'ハ', 千: 'チ', 井: '丼',
+  一: 'ー', 力: 'カ', 口: 'ロ', 二: 'ニ', 夕: 'タ', 卜: 'ト', 工: 'エ', 才: 'オ', 八: 'ハ', 千: 'チ',
+  井: '丼', 内: '肉', 莱: '菜', 洒: '酒',
 };
 
 /** Converts Japanese and traditional forms alike, because it passes through the traditional one. */
@@ -33,10 +40,13 @@ function convertToKatakana(hiragana: string): string {
 
 export const foldCharacter = memoize((character: string): FoldedCharacter => {
   const unified = simplifyHan(character.toLowerCase()).replace(HIRAGANA_PATTERN, convertToKatakana);
-  const decomposed = (REPLACEMENTS[unified] ?? unified).normalize('NFKD');
+  const replaced = REPLACEMENTS[unified] ?? unified;
+  const letters = foldText(replaced).normalize('NFD');
   return {
-    letters: decomposed.replace(MARK_PATTERN, '').replace(NON_LETTER_PATTERN, ''),
-    marks: decomposed.match(MARK_PATTERN)?.join('') ?? '',
+    letters: letters.replace(MARK_PATTERN, '').replace(NON_LETTER_PATTERN, ''),
+    marks: replaced.normalize('NFKD').match(MARK_PATTERN)?.join('') ?? '',
+    isLeadingVowel: THAI_LEADING_VOWEL_PATTERN.test(character),
+    isTrailingVowel: TRAILING_VOWEL_PATTERN.test(character),
     script: SCRIPTS.find(({ pattern }) => pattern.test(character)) ?? LATIN_SCRIPT,
   };
 });

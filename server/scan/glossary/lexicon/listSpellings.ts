@@ -1,7 +1,12 @@
 import type { SourceLanguage } from '../sourceLanguages';
-import type { Spelling } from './GlossaryEntry';
-import { listCompoundForms, transcribeUmlauts } from './morphology';
+import { isNounRole, type Spelling } from './GlossaryEntry';
+import { deriveSpellings } from './morphology';
 import type { Glossary, GlossaryRow } from './readGlossary';
+
+/** Menus everywhere borrow the terms of these languages, and the dish names of any cuisine. */
+const LENDING_LANGUAGES: SourceLanguage[] = ['en', 'it'];
+/** A shorter word is too often an unrelated word of the menu's own language. */
+const LOANWORD_PATTERN = /^(\p{Script=Latin}.{3,}|and|tea|ice|hot|egg|set|gin|rum|BBQ|IPA)$/u;
 
 function collectSpellings(
   rows: GlossaryRow[],
@@ -10,43 +15,51 @@ function collectSpellings(
   return rows.flatMap((row) => getTexts(row).map((text) => ({ text, entry: row.entry })));
 }
 
-function deriveGermanSpellings({ text, entry }: Spelling): Spelling[] {
-  const isCompoundPart = entry.role === 'ingredient' && !text.includes(' ');
-  const derivedTexts = [
-    transcribeUmlauts(text),
-    ...(isCompoundPart ? listCompoundForms(text) : []),
-  ];
-  return derivedTexts
-    .filter((derivedText) => derivedText !== text)
-    .map((derivedText) => ({ text: derivedText, entry }));
+function markAsFallbacks(spellings: Spelling[]): Spelling[] {
+  return spellings.map(({ text, entry }) => ({ text, entry, isFallback: true }));
 }
 
-/** Lists the spellings of `language` by precedence: its own files, shared terms, translations. */
+/** Lists the language's own files first, so that they override the shared terms. */
+export function listOwnSpellings(glossary: Glossary, language: SourceLanguage): Spelling[] {
+  const { terms, dishes, vocabulary } = glossary;
+  const ownRows = [...dishes, ...vocabulary].filter((row) => row.language === language);
+  return [
+    ...collectSpellings(ownRows, (row) => row.names),
+    ...collectSpellings(terms, (row) => row.synonyms[language]),
+  ];
+}
+
+/**
+ * A Japanese menu prints a Chinese dish under its Japanese translation. The description is left
+ * out, because a translation is generic: not every "fried chicken" is karaage.
+ */
+function listTranslations({ dishes, vocabulary }: Glossary, language: SourceLanguage): Spelling[] {
+  return [...vocabulary, ...dishes].flatMap(({ entry, names, synonyms }) => {
+    const genericEntry = { role: entry.role, translations: entry.translations };
+    const texts = synonyms[language].filter(
+      (text) => isNounRole(entry.role) || !text.includes(' ')
+    );
+    return texts.map((text) => ({
+      text,
+      entry: names.includes(text.toLowerCase()) ? entry : genericEntry,
+    }));
+  });
+}
+
+/** Lists the spellings of `language` by precedence. */
 export function listSpellings(glossary: Glossary, language: SourceLanguage): Spelling[] {
-  const localRows = [...glossary.dishes, ...glossary.vocabulary];
-  const spellings = [
-    ...collectSpellings(localRows, (row) => (row.language === language ? row.names : [])),
-    ...collectSpellings([...glossary.terms, ...localRows], (row) => row.synonyms[language]),
+  const ownSpellings = listOwnSpellings(glossary, language);
+  const derivedSpellings = ownSpellings.flatMap((spelling) => deriveSpellings(spelling, language));
+  return [
+    ...ownSpellings,
+    ...markAsFallbacks([...derivedSpellings, ...listTranslations(glossary, language)]),
   ];
-  return language === 'de' ? spellings.concat(spellings.flatMap(deriveGermanSpellings)) : spellings;
 }
-
-/** Menus everywhere borrow the terms of these languages, and the dish names of any cuisine. */
-const LENDING_LANGUAGES: SourceLanguage[] = ['en', 'it'];
-/** A shorter word is too often an unrelated word of the menu's own language. */
-const LOANWORD_PATTERN = /^\p{Script=Latin}.{3}/u;
 
 export function listLoanwordSpellings(glossary: Glossary): Spelling[] {
-  const { terms, dishes, vocabulary } = glossary;
   return [
-    ...collectSpellings(dishes, (row) => row.names),
-    ...LENDING_LANGUAGES.flatMap((language) =>
-      collectSpellings([...terms, ...dishes, ...vocabulary], (row) =>
-        row.language === language ? row.names : row.synonyms[language]
-      )
-    ),
-  ].filter(
-    ({ text, entry }) =>
-      LOANWORD_PATTERN.test(text) || (text === entry.translations.en && text.length > 2)
-  );
+    ...collectSpellings(glossary.dishes, (row) => row.names),
+    ...LENDING_LANGUAGES.flatMap((language) => listOwnSpellings(glossary, language)),
+    ...markAsFallbacks(listTranslations(glossary, 'en')),
+  ].filter(({ text }) => LOANWORD_PATTERN.test(text));
 }

@@ -1,17 +1,45 @@
 import type { SourceLanguage } from '../sourceLanguages';
+import type { Spelling } from './GlossaryEntry';
 
-/** Endings of number, gender and case, matched against a folded word. */
+/** Endings of number and case, matched against a folded word. */
 const ENDING_PATTERNS: Partial<Record<SourceLanguage, RegExp>> = {
-  en: /(?<=.{3})(ies|es|s|e|y)$/,
-  es: /(?<=.{3})([aeo]s?|s)$/,
-  pt: /(?<=.{3})(oes|aes|ao|[aeo]s?|s)$/,
-  fr: /(?<=.{3})(e{0,2}s|e{1,2}|x)$/,
+  en: /(?<=.{3})(ies|es|(?<!s)s|e|y)$/,
+  es: /(?<=.{3})(es|s|e)$/,
+  pt: /(?<=.{3})(oes|aes|ao|es|s|e)$/,
+  fr: /(?<=.{3})[sx]$/,
   it: /(?<=.{3})h?i?[aeio]$/,
-  de: /(?<=.{3})(e[mnrs]?|n|s)$/,
+  de: /(?<=.{3})(e[mnrs]?|n|(?<!s)s)$/,
 };
 
-/** What German puts between the parts of a compound: Schwein-e-braten, Kalb-s-leber. */
-const GERMAN_LINKING_SUFFIXES = ['e', 'n', 's', 'en', 'er'];
+/** An ending and the endings that may replace it. */
+type Paradigm = [RegExp, string[]];
+
+const ADJECTIVE_PARADIGMS: Partial<Record<SourceLanguage, Paradigm[]>> = {
+  es: [
+    [/o$/, ['a']],
+    [/és$/, ['esa']],
+    [/ol$/, ['ola']],
+  ],
+  pt: [
+    [/o$/, ['a']],
+    [/ês$/, ['esa']],
+  ],
+  fr: [
+    [/eux$/, ['euse']],
+    [/er$/, ['ère']],
+    [/en$/, ['enne']],
+    [/[^e]$/, ['$&e']],
+  ],
+  it: [[/o$/, ['a', 'i', 'e']]],
+  de: [[/e?$/, ['e', 'em', 'en', 'er', 'es']]],
+};
+
+/** How a German noun ends as the first part of a compound: Kirsch-torte, Kalb-s-leber. */
+const GERMAN_COMPOUND_PARADIGM: Paradigm = [
+  /((?<=.{4})en?|(?<=el)n)?$/,
+  ['', 'e', 'n', 's', 'en', 'er'],
+];
+
 const UMLAUT_TRANSCRIPTIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
 export function isInflectedLanguage(language: SourceLanguage): boolean {
@@ -23,12 +51,20 @@ export function stemWord(foldedWord: string, language: SourceLanguage): string {
   return endingPattern ? foldedWord.replace(endingPattern, '') : foldedWord;
 }
 
-/** Returns the forms that a German noun takes as the first part of a compound. */
-export function listCompoundForms(noun: string): string[] {
-  const stem = noun.replace(/(?<=.{4})en?$/, '');
-  return [stem, ...GERMAN_LINKING_SUFFIXES.map((suffix) => stem + suffix)];
+function listParadigms({ text, entry }: Spelling, language: SourceLanguage): Paradigm[] {
+  if (text.includes(' ')) return [];
+  if (entry.role === 'ingredient') return language === 'de' ? [GERMAN_COMPOUND_PARADIGM] : [];
+  const isAdjective =
+    ['modifier', 'style', 'note'].includes(entry.role) && text === text.toLowerCase();
+  return isAdjective ? (ADJECTIVE_PARADIGMS[language] ?? []) : [];
 }
 
-export function transcribeUmlauts(text: string): string {
-  return text.replace(/[äöü]/g, (umlaut) => UMLAUT_TRANSCRIPTIONS[umlaut] ?? umlaut);
+/** Returns the other genders, compound forms and transcriptions of `spelling`. */
+export function deriveSpellings(spelling: Spelling, language: SourceLanguage): Spelling[] {
+  const { text } = spelling;
+  return listParadigms(spelling, language)
+    .flatMap(([pattern, endings]) => endings.map((ending) => text.replace(pattern, ending)))
+    .concat(text.replace(/[äöü]/g, (umlaut) => UMLAUT_TRANSCRIPTIONS[umlaut] ?? umlaut))
+    .filter((derivedText) => derivedText !== text)
+    .map((derivedText) => ({ ...spelling, text: derivedText }));
 }

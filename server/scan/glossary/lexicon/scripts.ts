@@ -15,6 +15,8 @@ export interface Script {
   lettersPerWord?: number;
   /** Each letter has a meaning, so a corrected letter may have named another ingredient. */
   isLogographic?: boolean;
+  /** Finds the word boundaries that the script does not print. */
+  segmenter?: Intl.Segmenter;
 }
 
 const KANA_RULES = {
@@ -32,7 +34,7 @@ export const LATIN_SCRIPT: Script = {
   minFragmentLength: 8,
   minUnmarkedLength: 1,
   minMismarkedLength: 6,
-  minCorrectedLength: 7,
+  minCorrectedLength: 8,
 };
 
 export const SCRIPTS: Script[] = [
@@ -52,7 +54,7 @@ export const SCRIPTS: Script[] = [
   {
     pattern: /\p{Script=Hangul}/u,
     minCompoundPartLength: 1,
-    minFragmentLength: 4,
+    minFragmentLength: 5,
     minUnmarkedLength: 1,
     minMismarkedLength: 1,
     minCorrectedLength: 7,
@@ -61,10 +63,11 @@ export const SCRIPTS: Script[] = [
   {
     pattern: /\p{Script=Thai}/u,
     minCompoundPartLength: 2,
-    minFragmentLength: 3,
+    minFragmentLength: 5,
     minUnmarkedLength: 3,
     minMismarkedLength: 5,
     minCorrectedLength: 6,
     lettersPerWord: 4,
+    segmenter: new Intl.Segmenter('th', { granularity: 'word' }),
   },
 ];

@@ -1,46 +1,65 @@
 import { AFFIX_LENGTH, type Lexicon, type Term } from '../lexicon/buildLexicon';
-import type { FoldedText } from '../lexicon/foldText';
-import { coversWholeWords, getScript, isCharacterBoundary, type Span } from '../lexicon/spans';
+import type { FoldedLabel } from '../lexicon/foldLabel';
+import { getScript, isCharacterBoundary, isWordBoundary, type Span } from '../lexicon/spans';
 import { findUnambiguousEntry } from './findUnambiguousEntry';
 import type { Match } from './Match';
+
+interface Candidate extends Span {
+  term: Term;
+}
 
 /** The printed length minus the term's: a wrong, a missing and an extra letter. */
 const LENGTH_DIFFERENCES = [0, -1, 1];
 
-function isOneEditApart(first: string, second: string): boolean {
-  let index = 0;
-  while (index < first.length && first[index] === second[index]) index++;
-  const firstRest = first.slice(first.length >= second.length ? index + 1 : index);
-  const secondRest = second.slice(second.length >= first.length ? index + 1 : index);
-  return firstRest === secondRest && first !== second;
+/** One edit apart means that the common prefix and suffix leave one letter of the longer text. */
+function isOneEditApart({ key }: FoldedLabel, { start, end, term }: Candidate): boolean {
+  const minLength = Math.min(end - start, term.key.length);
+  let prefixLength = 0;
+  while (prefixLength < minLength && key[start + prefixLength] === term.key[prefixLength]) {
+    prefixLength++;
+  }
+  const suffixLength = Math.max(end - start, term.key.length) - prefixLength - 1;
+  for (let offset = 1; offset <= suffixLength; offset++) {
+    if (key[end - offset] !== term.key[term.key.length - offset]) return false;
+  }
+  return suffixLength >= 0;
 }
 
-function isMisreadingOf(text: FoldedText, span: Span, { key }: Term): boolean {
-  const { start, end } = span;
-  const script = getScript(text, start);
-  if (key.length < script.minCorrectedLength || end - start < script.minCorrectedLength)
-    return false;
-  const isAligned = script.lettersPerWord
-    ? isCharacterBoundary(text, start) && isCharacterBoundary(text, end)
-    : coversWholeWords(text, span);
-  return isAligned && isOneEditApart(text.key.slice(start, end), key);
+function isMisreading(text: FoldedLabel, candidate: Candidate): boolean {
+  const { start, end, term } = candidate;
+  if (!isTermBoundary(text, start) || !isTermBoundary(text, end)) return false;
+  if (!isOneEditApart(text, candidate)) return false;
+  const { isLogographic, lettersPerWord } = getScript(text, start);
+  if (isLogographic) return end - start === term.key.length;
+  // Without spaces, an extra letter next to a complete term belongs to another word.
+  return !lettersPerWord || !text.key.slice(start, end).includes(term.key);
+}
+
+function isTermBoundary(text: FoldedLabel, index: number): boolean {
+  if (index < 0 || index > text.key.length) return false;
+  return getScript(text, index).lettersPerWord
+    ? isCharacterBoundary(text, index)
+    : isWordBoundary(text, index);
 }
 
 /** Finds long terms with one OCR error, which leaves either their prefix or their suffix intact. */
-export function findCorrectedMatches(text: FoldedText, lexicon: Lexicon): Match[] {
-  const candidates: (Span & { term: Term })[] = [];
-  const addCandidate = (term: Term, start: number, end: number): void => {
-    if (start < 0 || end > text.key.length) return;
-    if (isMisreadingOf(text, { start, end }, term)) candidates.push({ start, end, term });
+export function findCorrectedMatches(text: FoldedLabel, lexicon: Lexicon): Match[] {
+  const candidates: Candidate[] = [];
+  const addCandidate = (candidate: Candidate): void => {
+    if (isMisreading(text, candidate)) candidates.push(candidate);
   };
-  for (let start = 0, end = AFFIX_LENGTH; end <= text.key.length; start++, end++) {
-    const affix = text.key.slice(start, end);
+  for (let index = 0; index <= text.key.length; index++) {
+    if (!isTermBoundary(text, index)) continue;
+    const startingTerms = lexicon.longTermsByPrefix.get(
+      text.key.slice(index, index + AFFIX_LENGTH)
+    );
+    const endingTerms = lexicon.longTermsBySuffix.get(text.key.slice(index - AFFIX_LENGTH, index));
     for (const difference of LENGTH_DIFFERENCES) {
-      for (const term of lexicon.termsByPrefix.get(affix) ?? []) {
-        addCandidate(term, start, start + term.key.length + difference);
+      for (const term of startingTerms ?? []) {
+        addCandidate({ start: index, end: index + term.key.length + difference, term });
       }
-      for (const term of lexicon.termsBySuffix.get(affix) ?? []) {
-        addCandidate(term, end - term.key.length - difference, end);
+      for (const term of endingTerms ?? []) {
+        addCandidate({ start: index - term.key.length - difference, end: index, term });
       }
     }
   }

@@ -1,12 +1,13 @@
 import { AFFIX_LENGTH, type Lexicon, type Term } from '../lexicon/buildLexicon';
-import type { FoldedText } from '../lexicon/foldText';
+import type { FoldedLabel } from '../lexicon/foldLabel';
 import type { GlossaryEntry } from '../lexicon/GlossaryEntry';
-import { coversWholeWords, getScript, isCharacterBoundary, listMarks } from '../lexicon/spans';
+import { getScript, isCharacterBoundary, listMarks } from '../lexicon/spans';
 import { findUnambiguousEntry } from './findUnambiguousEntry';
+import { isPlausibleMatch } from './isPlausibleMatch';
 import type { Match } from './Match';
 
 /** Chooses the reading of `term` by the marks printed at `start`: the same, fewer, then others. */
-function selectReading(text: FoldedText, start: number, term: Term): GlossaryEntry | undefined {
+function selectReading(text: FoldedLabel, start: number, term: Term): GlossaryEntry | undefined {
   const { length } = term.key;
   const printedMarks = listMarks(text, start, start + length);
   const compatibleReadings = term.readings.filter(({ marks }) =>
@@ -24,28 +25,18 @@ function selectReading(text: FoldedText, start: number, term: Term): GlossaryEnt
   return findUnambiguousEntry(readings.map((reading) => reading.entry));
 }
 
-function isPrintedAt(text: FoldedText, start: number, { key }: Term): boolean {
-  const end = start + key.length;
-  return (
-    text.key.startsWith(key, start) &&
-    isCharacterBoundary(text, end) &&
-    (key.length >= getScript(text, start).minCompoundPartLength ||
-      coversWholeWords(text, { start, end }))
-  );
-}
-
 /** Finds every occurrence of a term in `text`, across spaces and inside compounds. */
-export function findExactMatches(text: FoldedText, lexicon: Lexicon): Match[] {
+export function findExactMatches(text: FoldedLabel, lexicon: Lexicon): Match[] {
   const matches: Match[] = [];
   for (let start = 0; start < text.key.length; start++) {
     if (!isCharacterBoundary(text, start)) continue;
     const maxPrefixEnd = Math.min(start + AFFIX_LENGTH, text.key.length);
     for (let prefixEnd = start + 1; prefixEnd <= maxPrefixEnd; prefixEnd++) {
       for (const term of lexicon.termsByPrefix.get(text.key.slice(start, prefixEnd)) ?? []) {
-        const entry = isPrintedAt(text, start, term) && selectReading(text, start, term);
+        const entry = text.key.startsWith(term.key, start) && selectReading(text, start, term);
         if (entry) matches.push({ start, end: start + term.key.length, entry, kind: 'exact' });
       }
     }
   }
-  return matches;
+  return matches.filter((match) => isPlausibleMatch(text, match));
 }

@@ -1,6 +1,6 @@
 import type { Lexicon } from '../lexicon/buildLexicon';
-import type { FoldedText } from '../lexicon/foldText';
-import { stemWord } from '../lexicon/morphology';
+import type { FoldedLabel } from '../lexicon/foldLabel';
+import { isInflectedLanguage, stemWord } from '../lexicon/morphology';
 import { splitWords } from '../lexicon/spans';
 import { findUnambiguousEntry } from './findUnambiguousEntry';
 import type { Match } from './Match';
@@ -8,7 +8,8 @@ import type { Match } from './Match';
 const MAX_PHRASE_WORD_COUNT = 4;
 
 /** Finds the phrases of `text` that differ from a term only in number, gender or case. */
-export function findInflectedMatches(text: FoldedText, lexicon: Lexicon): Match[] {
+export function findInflectedMatches(text: FoldedLabel, lexicon: Lexicon): Match[] {
+  if (!isInflectedLanguage(lexicon.language)) return [];
   const words = splitWords(text).map(({ start, end }) => ({
     start,
     end,

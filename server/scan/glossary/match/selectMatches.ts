@@ -1,4 +1,4 @@
-import type { FoldedText } from '../lexicon/foldText';
+import type { FoldedLabel } from '../lexicon/foldLabel';
 import { coversWholeWords } from '../lexicon/spans';
 import type { Match, MatchKind } from './Match';
 
@@ -11,7 +11,7 @@ const COST_BY_KIND: Record<MatchKind, number> = {
   corrected: 90,
 };
 const WORD_SPLIT_COST = 3;
-/** Breaks a tie in favour of an ingredient over a dish: 牛肉 + 炒饭, not 牛 + 肉炒饭. */
+/** Breaks a tie against a one-letter part: 炸 + 鸡腿 (fried drumstick), not 炸鸡 + 腿. */
 const SINGLE_LETTER_COST = 1;
 
 interface Selection {
@@ -19,15 +19,16 @@ interface Selection {
   matches: Match[];
 }
 
-function scoreMatch(text: FoldedText, match: Match): number {
+function scoreMatch(text: FoldedLabel, match: Match): number {
   const length = match.end - match.start;
   const splitCost = coversWholeWords(text, match) ? 0 : WORD_SPLIT_COST;
-  const lengthCost = length === 1 && match.entry.role !== 'dish' ? SINGLE_LETTER_COST : 0;
+  const lengthCost =
+    length === 1 && ['ingredient', 'part'].includes(match.entry.role) ? SINGLE_LETTER_COST : 0;
   return length * LETTER_SCORE - COST_BY_KIND[match.kind] - splitCost - lengthCost;
 }
 
 /** Returns the best sequence of `candidates` without overlaps, in reading order. */
-export function selectMatches(text: FoldedText, candidates: Match[]): Match[] {
+export function selectMatches(text: FoldedLabel, candidates: Match[]): Match[] {
   let best: Selection = { score: 0, matches: [] };
   const bestByEnd: Selection[] = [];
   for (const match of [...candidates].sort((first, second) => first.end - second.end)) {

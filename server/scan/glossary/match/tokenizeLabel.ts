@@ -1,10 +1,11 @@
-import { type FoldedText, foldText } from '../lexicon/foldText';
+import { type FoldedLabel, foldLabel } from '../lexicon/foldLabel';
 import type { GlossaryEntry } from '../lexicon/GlossaryEntry';
 import { getScript, type Span, splitWords } from '../lexicon/spans';
 import type { SourceLanguage } from '../sourceLanguages';
 import { LITERAL_PATTERN, PUNCTUATION_PATTERN } from './literalPattern';
 import type { Match } from './Match';
 import { matchTerms } from './matchTerms';
+import { normalizeLabel } from './normalizeLabel';
 
 export interface Token {
   role: GlossaryEntry['role'] | 'unknown' | 'quantity' | 'punctuation';
@@ -13,9 +14,11 @@ export interface Token {
   wordCount: number;
   isUncertain: boolean;
   entry?: GlossaryEntry;
+  /** The number of a note, as printed: the 6 of "6 pcs". */
+  quantity?: string;
 }
 
-function createToken(text: FoldedText, { start, end, entry, kind }: Span & Partial<Match>): Token {
+function createToken(text: FoldedLabel, { start, end, entry, kind }: Span & Partial<Match>): Token {
   const { lettersPerWord, isLogographic = false } = getScript(text, start);
   return {
     role: entry?.role ?? 'unknown',
@@ -32,7 +35,7 @@ function createToken(text: FoldedText, { start, end, entry, kind }: Span & Parti
 }
 
 function tokenizeWords(words: string, language: SourceLanguage): Token[] {
-  const text = foldText(words);
+  const text = foldLabel(words);
   const matches = matchTerms(text, language);
   const spans: Span[] = [];
   for (const match of matches)
@@ -46,12 +49,29 @@ function createLiteralToken(printedText: string): Token {
   return { role, printedText, wordCount: 0, isUncertain: false };
 }
 
+/** Joins a number and its unit into one note. Without a number, 개 (pieces) is another word. */
+function mergeUnits(tokens: Token[]): Token[] {
+  // A number at the start of a label is an item number unless a unit follows it.
+  const isCounted = (index: number): boolean =>
+    tokens[index - 1]?.role === 'quantity' &&
+    (tokens[index]?.role === 'unit' || (tokens[index]?.role === 'note' && index > 1));
+  return tokens.flatMap((token, index): Token[] => {
+    if (isCounted(index + 1)) return [];
+    if (isCounted(index)) {
+      return [{ ...token, role: 'note', quantity: tokens[index - 1]?.printedText, wordCount: 0 }];
+    }
+    if (token.role !== 'unit') return [token];
+    return [{ ...token, role: 'unknown', entry: undefined, isUncertain: true }];
+  });
+}
+
 /** Splits `label` into glossary terms, unknown words, quantities and punctuation. */
 export function tokenizeLabel(label: string, language: SourceLanguage): Token[] {
   // With one capture group, split returns the literals at the odd indices.
-  return label
-    .split(LITERAL_PATTERN)
-    .flatMap((part, index) =>
+  const parts = normalizeLabel(label).split(LITERAL_PATTERN);
+  return mergeUnits(
+    parts.flatMap((part, index) =>
       index % 2 === 1 ? createLiteralToken(part) : tokenizeWords(part, language)
-    );
+    )
+  );
 }

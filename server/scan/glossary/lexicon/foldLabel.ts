@@ -11,7 +11,7 @@ interface Letter {
   isWordStart: boolean;
 }
 
-export interface FoldedText {
+export interface FoldedLabel {
   source: string;
   /** Only the letters, without case, marks, spaces or script variants. */
   key: string;
@@ -19,30 +19,31 @@ export interface FoldedText {
   letters: Letter[];
 }
 
-/** OCR reads the katakana long vowel mark as a dash. */
-const KATAKANA_DASH_PATTERN = /(?<=[ァ-ヶ])[-–—−]/g;
-
-export function foldText(source: string): FoldedText {
+export function foldLabel(source: string): FoldedLabel {
   const letters: Letter[] = [];
   let key = '';
   let sourceEnd = 0;
-  for (const character of source.replace(KATAKANA_DASH_PATTERN, 'ー')) {
-    const { letters: foldedLetters, marks, script } = foldCharacter(character);
+  let followsLeadingVowel = false;
+  for (const character of source) {
+    const folded = foldCharacter(character);
+    const { marks, script } = folded;
     const sourceStart = sourceEnd;
     sourceEnd += character.length;
     const previousLetter = letters.at(-1);
     const isAdjacent = previousLetter?.sourceEnd === sourceStart;
-    if (isAdjacent && marks && !foldedLetters) {
+    if (isAdjacent && marks && !folded.letters) {
       previousLetter.marks += marks;
       previousLetter.sourceEnd = sourceEnd;
     }
     const continuesWord = isAdjacent && previousLetter.script === script;
-    for (let index = 0; index < foldedLetters.length; index++) {
-      const isCharacterStart = index === 0;
-      const isWordStart = isCharacterStart && !continuesWord;
+    const continuesSyllable = continuesWord && (followsLeadingVowel || folded.isTrailingVowel);
+    for (let index = 0; index < folded.letters.length; index++) {
+      const isCharacterStart = index === 0 && !continuesSyllable;
+      const isWordStart = index === 0 && !continuesWord;
       letters.push({ marks, script, sourceStart, sourceEnd, isCharacterStart, isWordStart });
     }
-    key += foldedLetters;
+    key += folded.letters;
+    followsLeadingVowel = folded.isLeadingVowel;
   }
   return { source, key, letters };
 }

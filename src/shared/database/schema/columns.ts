@@ -18,3 +18,9 @@ export const quoteJson = customType<{ data: Quote; driverData: string }>({
   toDriver: (quote) => JSON.stringify(quote),
   fromDriver: (json) => quoteSchema.parse(JSON.parse(json)),
 });
+
+export const quoteListJson = customType<{ data: Quote[]; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (quotes) => JSON.stringify(quotes),
+  fromDriver: (json) => quoteSchema.array().parse(JSON.parse(json)),
+});

@@ -2,7 +2,10 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { SCAN_KINDS } from '@core/api/scan';
 
-import { decimal, quoteJson } from './columns';
+import { decimal, quoteJson, quoteListJson } from './columns';
+
+/** The prefix of every query of `historyEntriesTable`, which several entities write to. */
+export const HISTORY_QUERY_KEY = ['history'];
 
 /** What a saved conversion and a saved scan have in common: one row of History and of the CSV. */
 export const historyEntriesTable = sqliteTable(
@@ -34,6 +37,6 @@ export const conversionsTable = sqliteTable('conversions', {
   id: text()
     .primaryKey()
     .references(() => historyEntriesTable.id, { onDelete: 'cascade' }),
-  /** The market amount in each other favourite, as decimal text by currency code. */
-  results: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
+  /** The quote of each other favourite, which gives its market amount and its amount paid. */
+  quotes: quoteListJson().notNull(),
 });

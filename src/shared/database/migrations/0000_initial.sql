@@ -33,7 +33,7 @@ CREATE TABLE `usage` (
 --> statement-breakpoint
 CREATE TABLE `conversions` (
 	`id` text PRIMARY KEY NOT NULL,
-	`results` text NOT NULL,
+	`quotes` text NOT NULL,
 	FOREIGN KEY (`id`) REFERENCES `historyEntries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

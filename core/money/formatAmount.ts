@@ -22,8 +22,17 @@ export function getCurrencyAffixes(currencyCode: string, locale: string): Curren
   return { prefix: isAbbreviation ? symbol + NO_BREAK_SPACE : symbol, suffix: '' };
 }
 
-export function formatAmount(amount: Big, currencyCode: string, locale: string): string {
+/** Formats unsigned `decimalText` with its own digits, such as "€25" or "€25.5". */
+export function formatTypedAmount(
+  decimalText: string,
+  currencyCode: string,
+  locale: string
+): string {
   const { prefix, suffix } = getCurrencyAffixes(currencyCode, locale);
+  return prefix + formatDecimal(decimalText, locale) + suffix;
+}
+
+export function formatAmount(amount: Big, currencyCode: string, locale: string): string {
   const sign = amount.lt(0) ? '−' : '';
-  return sign + prefix + formatDecimal(roundAmount(amount.abs(), currencyCode), locale) + suffix;
+  return sign + formatTypedAmount(roundAmount(amount.abs(), currencyCode), currencyCode, locale);
 }

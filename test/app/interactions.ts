@@ -48,3 +48,8 @@ export async function resumeAppAt(date) {
   setCurrentTime(date);
   await setForeground(true);
 }
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

@@ -1,4 +1,5 @@
 export { costBreakdown } from './model/costBreakdown';
+export { useApplicableRules } from './model/useApplicableRules';
 export { useCurrentAmount } from './model/useCurrentAmount';
 export { useQuote, useQuoteLookup } from './model/useQuote';
 export { useTravelPair } from './model/useTravelPair';

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getApplicableRules } from '@core/money/customRule';
 import { currencyPicker } from '~/entity/currency';
-import { useCustomRules } from '~/entity/customRule';
-import { useEntitlement } from '~/entity/entitlement';
 import { getLanguageName, useSettings } from '~/entity/settings';
+import { useApplicableRules } from '~/feature/quote';
 import { useStorageMutation } from '~/shared/services';
 import { ListRow, ListSection } from '~/shared/ui';
 
@@ -15,7 +13,7 @@ import { changeHomeCurrency } from '../model/changeHomeCurrency';
 export function ConversionSection(): ReactNode {
   const { t } = useTranslation();
   const { homeCurrency, language } = useSettings();
-  const ruleCount = getApplicableRules(useCustomRules(), useEntitlement().isPro).length;
+  const ruleCount = useApplicableRules().length;
   const homeCurrencyChange = useStorageMutation(changeHomeCurrency);
 
   async function pickHomeCurrency(): Promise<void> {

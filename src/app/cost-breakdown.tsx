@@ -1,0 +1,1 @@
+export { CostBreakdownView as default } from '~/view/customRules';

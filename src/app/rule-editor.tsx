@@ -1,0 +1,1 @@
+export { RuleEditorView as default } from '~/view/customRules';

@@ -64,7 +64,10 @@ describe.each([
   },
   {
     rule: 'names an ingredient once',
-    cases: [['ko', 'en', '삼선짬뽕', 'Spicy seafood noodle soup']],
+    cases: [
+      ['ko', 'en', '삼선짬뽕', 'Spicy seafood noodle soup'],
+      ['fr', 'en', 'Pavé de rumsteck', 'Rump steak'],
+    ],
   },
   {
     rule: 'moves "without" to its side of the noun',
@@ -93,6 +96,11 @@ describe.each([
       ['en', 'fr', 'Strawberry tart', 'Tarte à la fraise'],
     ],
   },
+  {
+    rule: 'puts a Japanese method after its ingredient',
+    cases: [['zh', 'ja', '红烧茄子', 'なすの煮付け']],
+  },
+  { rule: 'names the animal of a Chinese cut', cases: [['en', 'zh', 'Chicken breast', '鸡胸肉']] },
   {
     rule: 'builds a German compound',
     cases: [

@@ -96,6 +96,7 @@ describe.each([
     rule: 'reads every form of a Han character',
     cases: [
       ['zh', '雞肉炒飯', 'Chicken fried rice'],
+      ['zh', '蔥油餅', 'Scallion pancake'],
       ['ja', '烧き鱼定食', 'Grilled fish set meal'],
     ],
   },

@@ -51,6 +51,17 @@ describe('unknown words', () => {
     });
   });
 
+  it('does not prefer the unaccented meaning in a Vietnamese name that lost its marks', () => {
+    expect(translateLabel('Pho gan', 'vi', 'en')?.isPartial).toBe(true);
+  });
+
+  it('does not correct a word that is itself a term', () => {
+    expect(translateLabel('Ech chien bo', 'vi', 'en')).toMatchObject({
+      name: 'Fried frog legs bo',
+      isPartial: true,
+    });
+  });
+
   it('does not read a short word with other accents as a term', () => {
     expect(translateLabel('Gạ', 'vi', 'en')).toBeNull();
   });

@@ -3,8 +3,8 @@ import type { AppLanguage } from '@core/languages';
 import type { Token } from '../match/tokenizeLabel';
 import type { SourceLanguage } from '../sourceLanguages';
 import { formatName } from './formatName';
-import { PHRASE_RENDERERS } from './phraseRenderers';
 import { parseNounPhrase } from './parseNounPhrase';
+import { PHRASE_RENDERERS } from './phraseRenderers';
 import { splitClauses } from './splitClauses';
 
 /** Marks where the object goes in a postposition such as "…抜き" (without). */

@@ -1,24 +1,43 @@
 type GermanGender = 'masculine' | 'feminine' | 'neuter' | 'plural';
 
+function createEndingPattern(...endingLists: string[]): RegExp {
+  return new RegExp(`(${endingLists.join('|')})$`);
+}
+
 /** A compound has the gender of its last part. The first pattern that matches applies. */
-const GENDER_PATTERNS: [RegExp, GermanGender][] = [
+const GENDER_PATTERNS: [GermanGender, RegExp][] = [
   [
-    /(käse|tee|kaffee|kuchen|braten|schinken|rücken|nacken|magen|rogen|shake|smoothie|latte)$/,
     'masculine',
+    createEndingPattern(
+      'käse|tee|kaffee|shake|smoothie|^latte|mascarpone|brie|brownie|scone|crumble|sellerie|ée',
+      'kuchen|braten|schinken|rücken|nacken|magen|rogg?en|karpfen|knochen|rochen|salbei|brei'
+    ),
   ],
   [
-    /(bällchen|rippchen|stäbchen|pommes|frites|spaghetti|ravioli|gnocchi|spätzle|pilze|früchte|nüsse|kräuter|eier|gerichte|getränke|[ot]s)$/,
     'plural',
+    createEndingPattern(
+      'bällchen|rippchen|stäbchen|pommes|spaghetti|ravioli|gnocchi|scampi|makkaroni|spätzle|(o|t|k|p|on)s',
+      'pilze|früchte|nüsse|kräuter|eier|gerichte|getränke|kekse|kerne|füße|[rl]inge|tiere|gewürze',
+      'salate|(?<!ge)flügel|blätter|austern|kapern'
+    ),
   ],
   [
-    /(fleisch|huhn|(?<!s)chen|rind|schwein|lamm|kalb|filet|steak|schnitzel|kotelett|gemüse|brot|(?<!br)ei|(?<!r)eis|bier|wasser|curry|omelett|sandwich|baguette|menü|kraut|öl|püree|ragout|sushi|sashimi|sorbet|herz|frühstück|dessert|carpaccio|tatar|kimchi|obst)$/,
     'neuter',
+    createEndingPattern(
+      'fleisch|huhn|(?<!s)chen|rind|schwein|lamm|kalb|filet|steak|schnitzel|kotelett|herz|beef|blut',
+      'gemüse|brot|ei|(?<!r)eis|bier|wasser|curry|omelett|sandwich|baguette|menü|kraut|öl|püree|obst',
+      'ragout|sushi|sashimi|sorbet|stück|dessert|carpaccio|tatar|kimchi|gelee|karree|essen|gebäck',
+      'kompott|parfait|gericht|getränk|pils|dressing|pesto|risotto|croissant|gratin|müsli|salz|gras'
+    ),
   ],
   [
-    /(e|wurst|brust|milch|butter|leber|kartoffel|zwiebel|muschel|waffel|pizza|pasta|nuss|schulter|cola|mango|salami|haut)$/,
     'feminine',
+    createEndingPattern(
+      'e|wurst|brust|milch|butter|leber|kartoffel|zwiebel|muschel|waffel|wurzel|wachtel|nuss|schulter',
+      'haut|gans|frucht|pizza|pasta|cola|mango|salami|ananas|papaya|avocado|paprika|zucchini|bowl'
+    ),
   ],
-  [/(en|ln)$/, 'plural'],
+  ['plural', createEndingPattern('en|ln')],
 ];
 
 export const ADJECTIVE_ENDINGS: Record<'nominative' | 'dative', Record<GermanGender, string>> = {
@@ -44,5 +63,5 @@ export const COMPOUND_FORMS: [RegExp, string][] = [
 /** Returns the gender of the first capitalized word of `name`. */
 export function getGermanGender(name: string): GermanGender {
   const headWord = (/\p{Lu}\S*/u.exec(name)?.[0] ?? name).toLowerCase();
-  return GENDER_PATTERNS.find(([pattern]) => pattern.test(headWord))?.[1] ?? 'masculine';
+  return GENDER_PATTERNS.find(([, pattern]) => pattern.test(headWord))?.[0] ?? 'masculine';
 }

@@ -1,7 +1,7 @@
 import type { AppLanguage } from '@core/languages';
 
-import { type GlossaryEntry, isNounRole, type NounRole } from '../lexicon/GlossaryEntry';
 import type { NounPhrase } from './NounPhrase';
+import { type GlossaryEntry, isNounRole, type NounRole } from '../lexicon/GlossaryEntry';
 
 /** A part binds to the noun next to it, and an ingredient only through a filler: "jamón de pato". */
 function bindsToPreviousNoun(role: NounRole, precedingEntries: GlossaryEntry[]): boolean {

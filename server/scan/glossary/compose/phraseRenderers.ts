@@ -1,30 +1,12 @@
 import type { AppLanguage } from '@core/languages';
 
 import type { NounPhrase } from './NounPhrase';
+import { renderChinesePhrase } from './renderChinesePhrase';
 import { renderEnglishPhrase } from './renderEnglishPhrase';
 import { renderGermanPhrase } from './renderGermanPhrase';
+import { renderJapanesePhrase } from './renderJapanesePhrase';
 import { renderRomancePhrase } from './renderRomancePhrase';
 import { ROMANCE_RULES } from './romanceRules';
-
-function renderJapanesePhrase({ noun, modifiers, sources, additions }: NounPhrase): string {
-  const additionText = additions.map(renderJapanesePhrase).join('と');
-  const sourceText = sources.map(renderJapanesePhrase).join('と');
-  return [
-    additionText && `${additionText}入り`,
-    ...modifiers,
-    sourceText && `${sourceText}の`,
-    noun,
-  ].join('');
-}
-
-function renderChinesePhrase({ noun, modifiers, sources, additions }: NounPhrase): string {
-  return [
-    ...additions.map(renderChinesePhrase),
-    ...modifiers,
-    ...sources.map(renderChinesePhrase),
-    noun,
-  ].join('');
-}
 
 /** `preposition` is the translated preposition that governs `phrase`, if any. */
 type PhraseRenderer = (phrase: NounPhrase, preposition?: string) => string;

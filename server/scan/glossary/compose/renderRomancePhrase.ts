@@ -1,6 +1,6 @@
 import type { NounPhrase } from './NounPhrase';
-import { applyFirstRule, joinList, joinWords } from './words';
 import type { RomanceRules } from './romanceRules';
+import { applyFirstRule, joinList, joinWords } from './words';
 
 /** The first word of a Spanish or French name is its head. */
 function getAgreement(

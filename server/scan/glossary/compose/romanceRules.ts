@@ -19,12 +19,20 @@ const INVARIABLE_MODIFIERS =
   'teriyaki|mini|premium|extra|halal|light|bio|maison|nature|vapeur|pression';
 
 const SPANISH_FEMININE_NOUNS =
-  'carne|leche|col|coliflor|miel|sal|nuez|nuece|piel|codorniz|sangre|mousse|crep|quiche|fondue|.*ción';
+  'carne|leche|col|coliflor|miel|sal|nuez|nuece|piel|codorniz|sangre|mousse|crep|quiche|fondue|.*[cs]ión|ave|baguette';
 const SPANISH_MASCULINE_NOUNS = 'tequila|vodka|matcha|moca';
 const FRENCH_FEMININE_NOUNS =
-  'eau|peau|noix|pizza|mozzarella|burrata|paella|feta|ricotta|tortilla|boisson|saint-jacque|spécialité|suggestion';
-const FRENCH_MASCULINE_NOUNS =
-  '.*age|légume|poulpe|crabe|beurre|concombre|gingembre|sucre|poivre|cidre|vinaigre|sésame|pamplemousse|vermicelle|foie|ventre|smoothie|milk-shake|cheesecake|brownie|cookie|crumble|pancake|porridge|tartare|latte|croque-.*|shiitake|steak-.*|filet|lièvre';
+  'eau|peau|noix|pizza|mozzarella|burrata|paella|feta|ricotta|tortilla|tempura|boisson|saint-jacque|spécialité|suggestion';
+const FRENCH_MASCULINE_NOUNS = [
+  '.*age|légume|agrume|poulpe|crabe|sandre|lièvre|foie|ventre|jaune|beurre|brie|mascarpone',
+  'concombre|gingembre|sucre|poivre|cidre|champagne|vinaigre|sésame|pamplemousse|shiitake|pleurote',
+  'vermicelle|smoothie|.*cake|milk-shake|brownie|cookie|crumble|scone|porridge|tartare|latte|croque.*',
+].join('|');
+
+const FRENCH_MADE_OF_DISHES = [
+  'jus|assiette|salade|soupe|velouté|bouillon|brochettes|tartare|carpaccio|sashimi|tagliata|tempura',
+  'ragoût|curry|purée|gratin|terrine|pâté|wok|beignets|croquettes|compote|rôti|saté|escalope',
+].join('|');
 
 function createFemininePattern(
   ending: string,
@@ -65,8 +73,7 @@ export const ROMANCE_RULES: Record<'es' | 'fr', RomanceRules> = {
     and: 'et',
     of: 'de',
     with: 'avec',
-    madeOfPattern:
-      /^(jus|assiette|salade|soupe|velouté|bouillon|brochettes|tartare|carpaccio|sashimi|tempura|ragoût|curry|purée|gratin|terrine|pâté|poêlée|beignets|croquettes|compote|rôti|saté)$/,
+    madeOfPattern: new RegExp(`^(${FRENCH_MADE_OF_DISHES})$`),
     flavouredWith: { masculine: 'au', feminine: 'à la', plural: 'aux' },
     femininePattern: createFemininePattern('e', FRENCH_FEMININE_NOUNS, FRENCH_MASCULINE_NOUNS),
     pluralPattern: /^(?!(jus|ananas|maïs|radis|cassis|couscous|houmous|anis|dos)$).*(s|ux)$/,

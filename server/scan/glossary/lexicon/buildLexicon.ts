@@ -19,6 +19,8 @@ export interface Lexicon {
   entriesByStem: Map<string, GlossaryEntry[]>;
 }
 
+export const PREFIX_LENGTH = 3;
+/** At most half of the shortest correctable term, so that one error leaves one affix intact. */
 export const AFFIX_LENGTH = 2;
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
@@ -30,7 +32,7 @@ function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value
 function addTerm(lexicon: Lexicon, text: FoldedLabel): Term {
   const { key } = text;
   const term: Term = { key, readings: [] };
-  appendValue(lexicon.termsByPrefix, key.slice(0, AFFIX_LENGTH), term);
+  appendValue(lexicon.termsByPrefix, key.slice(0, PREFIX_LENGTH), term);
   if (key.length >= getScript(text, 0).minCorrectedLength) {
     appendValue(lexicon.longTermsByPrefix, key.slice(0, AFFIX_LENGTH), term);
     appendValue(lexicon.longTermsBySuffix, key.slice(-AFFIX_LENGTH), term);

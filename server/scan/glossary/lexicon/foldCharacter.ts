@@ -23,12 +23,12 @@ const TRAILING_VOWEL_PATTERN = /[\u0e30-\u0e3aー]/;
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
-/** Small kana, and characters that OCR returns for a similar kana or Han character. */
+/** Small kana, characters that OCR confuses, and 餠, which the converter leaves traditional. */
 // prettier-ignore
 const REPLACEMENTS: Record<string, string> = {
   ァ: 'ア', ィ: 'イ', ゥ: 'ウ', ェ: 'エ', ォ: 'オ', ッ: 'ツ', ャ: 'ヤ', ュ: 'ユ', ョ: 'ヨ',
   一: 'ー', 力: 'カ', 口: 'ロ', 二: 'ニ', 夕: 'タ', 卜: 'ト', 工: 'エ', 才: 'オ', 八: 'ハ', 千: 'チ',
-  井: '丼', 内: '肉', 莱: '菜', 洒: '酒',
+  井: '丼', 内: '肉', 莱: '菜', 洒: '酒', 餠: '饼',
 };
 
 /** Converts Japanese and traditional forms alike, because it passes through the traditional one. */

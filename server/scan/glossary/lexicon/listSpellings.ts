@@ -20,7 +20,7 @@ function markAsFallbacks(spellings: Spelling[]): Spelling[] {
 }
 
 /** Lists the language's own files first, so that they override the shared terms. */
-export function listOwnSpellings(glossary: Glossary, language: SourceLanguage): Spelling[] {
+function listOwnSpellings(glossary: Glossary, language: SourceLanguage): Spelling[] {
   const { terms, dishes, vocabulary } = glossary;
   const ownRows = [...dishes, ...vocabulary].filter((row) => row.language === language);
   return [

@@ -1,8 +1,14 @@
-import { AFFIX_LENGTH, type Lexicon, type Term } from '../lexicon/buildLexicon';
-import type { FoldedLabel } from '../lexicon/foldLabel';
-import { getScript, isCharacterBoundary, isWordBoundary, type Span } from '../lexicon/spans';
 import { findUnambiguousEntry } from './findUnambiguousEntry';
 import type { Match } from './Match';
+import { AFFIX_LENGTH, type Lexicon, PREFIX_LENGTH, type Term } from '../lexicon/buildLexicon';
+import type { FoldedLabel } from '../lexicon/foldLabel';
+import {
+  getScript,
+  isCharacterBoundary,
+  isWordBoundary,
+  type Span,
+  splitWords,
+} from '../lexicon/spans';
 
 interface Candidate extends Span {
   term: Term;
@@ -42,11 +48,21 @@ function isTermBoundary(text: FoldedLabel, index: number): boolean {
     : isWordBoundary(text, index);
 }
 
+/** A word that is a term, even an ambiguous one, is no OCR error: "chien bo" is not "chiên bột". */
+function hasUnlistedWord(text: FoldedLabel, span: Span, lexicon: Lexicon): boolean {
+  return splitWords(text, span.start, span.end).some(({ start, end }) => {
+    const word = text.key.slice(start, end);
+    const terms = lexicon.termsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? [];
+    return terms.every((term) => term.key !== word);
+  });
+}
+
 /** Finds long terms with one OCR error, which leaves either their prefix or their suffix intact. */
 export function findCorrectedMatches(text: FoldedLabel, lexicon: Lexicon): Match[] {
   const candidates: Candidate[] = [];
   const addCandidate = (candidate: Candidate): void => {
-    if (isMisreading(text, candidate)) candidates.push(candidate);
+    if (isMisreading(text, candidate) && hasUnlistedWord(text, candidate, lexicon))
+      candidates.push(candidate);
   };
   for (let index = 0; index <= text.key.length; index++) {
     if (!isTermBoundary(text, index)) continue;

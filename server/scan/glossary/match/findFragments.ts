@@ -1,6 +1,6 @@
+import type { Match } from './Match';
 import type { FoldedLabel } from '../lexicon/foldLabel';
 import { getScript } from '../lexicon/spans';
-import type { Match } from './Match';
 
 function isBetweenWords(text: FoldedLabel, index: number): boolean {
   const letter = text.letters[index];

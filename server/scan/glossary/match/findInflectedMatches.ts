@@ -1,9 +1,9 @@
+import { findUnambiguousEntry } from './findUnambiguousEntry';
+import type { Match } from './Match';
 import type { Lexicon } from '../lexicon/buildLexicon';
 import type { FoldedLabel } from '../lexicon/foldLabel';
 import { isInflectedLanguage, stemWord } from '../lexicon/morphology';
 import { splitWords } from '../lexicon/spans';
-import { findUnambiguousEntry } from './findUnambiguousEntry';
-import type { Match } from './Match';
 
 const MAX_PHRASE_WORD_COUNT = 4;
 

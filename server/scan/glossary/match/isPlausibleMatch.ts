@@ -1,3 +1,4 @@
+import type { Match } from './Match';
 import type { FoldedLabel } from '../lexicon/foldLabel';
 import { CONNECTOR_ROLES } from '../lexicon/GlossaryEntry';
 import {
@@ -7,7 +8,6 @@ import {
   isWordBoundary,
   splitWords,
 } from '../lexicon/spans';
-import type { Match } from './Match';
 
 /** Rejects a match that spells a term only by cutting the printed words at an unlikely index. */
 export function isPlausibleMatch(text: FoldedLabel, match: Match): boolean {

@@ -1,6 +1,6 @@
+import type { Match, MatchKind } from './Match';
 import type { FoldedLabel } from '../lexicon/foldLabel';
 import { coversWholeWords } from '../lexicon/spans';
-import type { Match, MatchKind } from './Match';
 
 /** A letter is worth more than a match costs: first cover the most text, then use the fewest terms. */
 const LETTER_SCORE = 100;

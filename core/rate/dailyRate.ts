@@ -7,3 +7,6 @@ export interface DailyRate {
   /** Units of `code` per one unit of BASE_CURRENCY. */
   rate: number;
 }
+
+/** One point of a series whose currencies are known from the context. */
+export type DatedRate = Pick<DailyRate, 'date' | 'rate'>;

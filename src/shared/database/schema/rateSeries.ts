@@ -1,6 +1,7 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { HISTORY_RANGES } from '@core/api/history';
+import type { DatedRate } from '@core/rate/dailyRate';
 
 /** The stored history of one currency against USD. Two series give any pair in either direction. */
 export const rateSeriesTable = sqliteTable(
@@ -8,8 +9,9 @@ export const rateSeriesTable = sqliteTable(
   {
     currencyCode: text().notNull(),
     range: text({ enum: HISTORY_RANGES }).notNull(),
-    points: text({ mode: 'json' }).$type<{ date: string; rate: number }[]>().notNull(),
-    receivedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    /** The `fetchedAt` of the rate snapshot that was current at the download. */
+    ratesFetchedAt: text().notNull(),
+    points: text({ mode: 'json' }).$type<DatedRate[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.currencyCode, table.range] })]
 );

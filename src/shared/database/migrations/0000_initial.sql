@@ -55,8 +55,8 @@ CREATE INDEX `historyEntriesByType` ON `historyEntries` (`type`,`createdAt`,`id`
 CREATE TABLE `rateSeries` (
 	`currencyCode` text NOT NULL,
 	`range` text NOT NULL,
+	`ratesFetchedAt` text NOT NULL,
 	`points` text NOT NULL,
-	`receivedAt` integer NOT NULL,
 	PRIMARY KEY(`currencyCode`, `range`)
 );
 --> statement-breakpoint

@@ -7,6 +7,7 @@ import { createBrowserOcrEngine } from './createBrowserOcrEngine';
 import { createBrowserPhotoStore } from './createBrowserPhotoStore';
 import { loadBrowserFonts } from './loadBrowserFonts';
 import { openBrowserDatabase } from './openBrowserDatabase';
+import { preventToolbarFocus } from './preventToolbarFocus';
 
 async function downloadCsvFile(fileName: string, content: string): Promise<void> {
   const link = document.createElement('a');
@@ -17,6 +18,7 @@ async function downloadCsvFile(fileName: string, content: string): Promise<void>
 
 /** Builds the stand-ins for the services that only a phone has. */
 export async function createBrowserServices(apiClient: AxiosInstance): Promise<DeviceServices> {
+  preventToolbarFocus();
   const [database, photoStore] = await Promise.all([
     openBrowserDatabase(),
     createBrowserPhotoStore(),

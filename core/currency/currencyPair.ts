@@ -38,3 +38,7 @@ export const pairCodeSchema = z.string().refine((pairCode) => {
 export function isSamePair(first: CurrencyPair, second: CurrencyPair): boolean {
   return first.from === second.from && first.to === second.to;
 }
+
+export function formatPairTitle({ from, to }: CurrencyPair): string {
+  return `${from} → ${to}`;
+}

@@ -3,4 +3,5 @@ export { currencyPicker } from './model/currencyPicker';
 export { MIN_FAVORITE_COUNT, useFavorites, useUpdateFavorites } from './model/useFavorites';
 export { CurrencyButton } from './ui/CurrencyButton';
 export { Flag } from './ui/Flag';
+export { FLAG_IMAGES } from './ui/generated/flagImages';
 export { PairSelector } from './ui/PairSelector';

@@ -11,6 +11,11 @@ const GLYPH_WIDTHS: [pattern: RegExp, width: number][] = [
 ];
 const WIDEST_GLYPH_WIDTH = 1.04;
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
 interface FittedText {
   /** The width that the text needs at its full size. */
   naturalWidth: number;
@@ -23,14 +28,22 @@ function getGlyphWidth(character: string): number {
   return GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST_GLYPH_WIDTH;
 }
 
+/** Returns the size that one line of figures needs under the system's `fontScale`. */
+export function measureText(text: string, variant: TextVariant, fontScale: number): Size {
+  const { fontSize, lineHeight, letterSpacing, maxScale } = TYPOGRAPHY[variant];
+  const scale = Math.min(fontScale, maxScale);
+  const glyphWidths = [...text].map((glyph) => getGlyphWidth(glyph) * fontSize + letterSpacing / 2);
+  return {
+    width: Math.ceil(glyphWidths.reduce((sum, width) => sum + width, 1) * scale),
+    height: lineHeight * scale,
+  };
+}
+
 /** Shrinks one line of figures to its container. TextInput has no `adjustsFontSizeToFit`. */
 export function useFittedText(text: string, variant: TextVariant): FittedText {
-  const { fontSize, letterSpacing, maxScale } = TYPOGRAPHY[variant];
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxScale);
+  const { fontSize } = TYPOGRAPHY[variant];
+  const naturalWidth = measureText(text, variant, useWindowDimensions().fontScale).width;
   const [widthLimit, setWidthLimit] = useState(Infinity);
-
-  const glyphWidths = [...text].map((glyph) => getGlyphWidth(glyph) * fontSize + letterSpacing / 2);
-  const naturalWidth = Math.ceil(glyphWidths.reduce((sum, width) => sum + width, 1) * fontScale);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const isLimited = layout.width > 0 && Math.ceil(layout.width) < naturalWidth;

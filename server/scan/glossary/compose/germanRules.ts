@@ -9,32 +9,35 @@ const GENDER_PATTERNS: [GermanGender, RegExp][] = [
   [
     'masculine',
     createEndingPattern(
-      'käse|tee|kaffee|shake|smoothie|^latte|mascarpone|brie|brownie|scone|crumble|sellerie|ée',
-      'kuchen|braten|schinken|rücken|nacken|magen|rogg?en|karpfen|knochen|rochen|salbei|brei'
+      'käse|tee|kaffee|shake|smoothie|^latte|mascarpone|brie|brownie|scone|crumble|sellerie',
+      'ée|kuchen|braten|schinken|rücken|nacken|magen|rogg?en|karpfen|knochen|rochen|salbei',
+      'brei'
     ),
   ],
   [
     'plural',
     createEndingPattern(
-      'bällchen|rippchen|stäbchen|pommes|spaghetti|ravioli|gnocchi|scampi|makkaroni|spätzle|(o|t|k|p|on)s',
-      'pilze|früchte|nüsse|kräuter|eier|gerichte|getränke|kekse|kerne|füße|[rl]inge|tiere|gewürze',
-      'salate|(?<!ge)flügel|blätter|austern|kapern'
+      'bällchen|rippchen|stäbchen|pommes|spaghetti|ravioli|gnocchi|scampi|makkaroni|spätzle',
+      '(o|t|k|p|on)s|pilze|früchte|nüsse|kräuter|eier|gerichte|getränke|kekse|kerne|füße',
+      '[rl]inge|tiere|gewürze|salate|(?<!ge)flügel|blätter|austern|kapern'
     ),
   ],
   [
     'neuter',
     createEndingPattern(
-      'fleisch|huhn|(?<!s)chen|rind|schwein|lamm|kalb|filet|steak|schnitzel|kotelett|herz|beef|blut',
-      'gemüse|brot|ei|(?<!r)eis|bier|wasser|curry|omelett|sandwich|baguette|menü|kraut|öl|püree|obst',
-      'ragout|sushi|sashimi|sorbet|stück|dessert|carpaccio|tatar|kimchi|gelee|karree|essen|gebäck',
-      'kompott|parfait|gericht|getränk|pils|dressing|pesto|risotto|croissant|gratin|müsli|salz|gras'
+      'fleisch|huhn|(?<!s)chen|rind|schwein|lamm|kalb|filet|steak|schnitzel|kotelett|herz',
+      'beef|blut|gemüse|brot|ei|(?<!r)eis|bier|wasser|curry|omelett|sandwich|baguette|menü',
+      'kraut|öl|püree|obst|ragout|sushi|sashimi|sorbet|stück|dessert|carpaccio|tatar|kimchi',
+      'gelee|karree|essen|gebäck|kompott|parfait|gericht|getränk|pils|dressing|pesto',
+      'risotto|croissant|gratin|müsli|salz|gras'
     ),
   ],
   [
     'feminine',
     createEndingPattern(
-      'e|wurst|brust|milch|butter|leber|kartoffel|zwiebel|muschel|waffel|wurzel|wachtel|nuss|schulter',
-      'haut|gans|frucht|pizza|pasta|cola|mango|salami|ananas|papaya|avocado|paprika|zucchini|bowl'
+      'e|wurst|brust|milch|butter|leber|kartoffel|zwiebel|muschel|waffel|wurzel|wachtel',
+      'nuss|schulter|haut|gans|frucht|pizza|pasta|cola|mango|salami|ananas|papaya|avocado',
+      'paprika|zucchini|bowl'
     ),
   ],
   ['plural', createEndingPattern('en|ln')],

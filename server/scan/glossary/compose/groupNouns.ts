@@ -3,7 +3,7 @@ import type { AppLanguage } from '@core/languages';
 import type { NounPhrase } from './NounPhrase';
 import { type GlossaryEntry, isNounRole, type NounRole } from '../lexicon/GlossaryEntry';
 
-/** A part binds to the noun next to it, and an ingredient only through a filler: "jamón de pato". */
+/** A part binds to the adjacent noun; an ingredient only through a filler: "jamón de pato". */
 function bindsToPreviousNoun(role: NounRole, precedingEntries: GlossaryEntry[]): boolean {
   if (role !== 'part' && role !== 'ingredient') return false;
   if (precedingEntries.length === 0) return role === 'part';

@@ -18,20 +18,26 @@ export interface RomanceRules {
 const INVARIABLE_MODIFIERS =
   'teriyaki|mini|premium|extra|halal|light|bio|maison|nature|vapeur|pression';
 
-const SPANISH_FEMININE_NOUNS =
-  'carne|leche|col|coliflor|miel|sal|nuez|nuece|piel|codorniz|sangre|mousse|crep|quiche|fondue|.*[cs]ión|ave|baguette';
+const SPANISH_FEMININE_NOUNS = [
+  'carne|leche|col|coliflor|miel|sal|nuez|nuece|piel|codorniz|sangre|mousse|crep|quiche',
+  'fondue|.*[cs]ión|ave|baguette',
+].join('|');
 const SPANISH_MASCULINE_NOUNS = 'tequila|vodka|matcha|moca';
-const FRENCH_FEMININE_NOUNS =
-  'eau|peau|noix|pizza|mozzarella|burrata|paella|feta|ricotta|tortilla|tempura|boisson|saint-jacque|spécialité|suggestion';
+const FRENCH_FEMININE_NOUNS = [
+  'eau|peau|noix|pizza|mozzarella|burrata|paella|feta|ricotta|tortilla|tempura|boisson',
+  'saint-jacque|spécialité|suggestion',
+].join('|');
 const FRENCH_MASCULINE_NOUNS = [
-  '.*age|légume|agrume|poulpe|crabe|sandre|lièvre|foie|ventre|jaune|beurre|brie|mascarpone',
-  'concombre|gingembre|sucre|poivre|cidre|champagne|vinaigre|sésame|pamplemousse|shiitake|pleurote',
-  'vermicelle|smoothie|.*cake|milk-shake|brownie|cookie|crumble|scone|porridge|tartare|latte|croque.*',
+  '.*age|légume|agrume|poulpe|crabe|sandre|lièvre|foie|ventre|jaune|beurre|brie',
+  'mascarpone|concombre|gingembre|sucre|poivre|cidre|champagne|vinaigre|sésame',
+  'pamplemousse|shiitake|pleurote|vermicelle|smoothie|.*cake|milk-shake|brownie|cookie',
+  'crumble|scone|porridge|tartare|latte|croque.*',
 ].join('|');
 
 const FRENCH_MADE_OF_DISHES = [
-  'jus|assiette|salade|soupe|velouté|bouillon|brochettes|tartare|carpaccio|sashimi|tagliata|tempura',
-  'ragoût|curry|purée|gratin|terrine|pâté|wok|beignets|croquettes|compote|rôti|saté|escalope',
+  'jus|assiette|salade|soupe|velouté|bouillon|brochettes|tartare|carpaccio|sashimi',
+  'tagliata|tempura|ragoût|curry|purée|gratin|terrine|pâté|wok|beignets|croquettes',
+  'compote|rôti|saté|escalope',
 ].join('|');
 
 function createFemininePattern(

@@ -15,7 +15,7 @@ function hasRole(clause: Clause, roles: Token['role'][]): boolean {
   return clause.tokens.some((token) => roles.includes(token.role));
 }
 
-/** "Ham and cheese sandwich" is one dish, and so is "pollo al vapor", whose second half has no noun. */
+/** "Ham and cheese sandwich" is one dish, and so is a name whose second half has no noun. */
 function continuesClause(previous: Clause, next: Clause, language: SourceLanguage): boolean {
   if (next.separator?.role === 'preposition') {
     const isNegated = next.separator.entry?.translations.en === 'without';

@@ -2,7 +2,7 @@ import type { Match, MatchKind } from './Match';
 import type { FoldedLabel } from '../lexicon/foldLabel';
 import { coversWholeWords } from '../lexicon/spans';
 
-/** A letter is worth more than a match costs: first cover the most text, then use the fewest terms. */
+/** A letter outweighs the cost of a match: cover the most text, then use the fewest terms. */
 const LETTER_SCORE = 100;
 const COST_BY_KIND: Record<MatchKind, number> = {
   exact: 10,

@@ -1,0 +1,1 @@
+export { LineEditorView as default } from '~/view/scanResult';

@@ -1,0 +1,1 @@
+export { PhotoReviewView as default } from '~/view/photoReview';

@@ -1,0 +1,1 @@
+export { PhotoViewerView as default } from '~/view/scanResult';

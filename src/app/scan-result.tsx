@@ -1,0 +1,1 @@
+export { ScanResultView as default } from '~/view/scanResult';

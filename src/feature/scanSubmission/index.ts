@@ -1,0 +1,9 @@
+export {
+  clearPendingPhoto,
+  replacePendingPhoto,
+  usePendingPhoto,
+  type PendingPhoto,
+} from './model/pendingPhoto';
+export { pickPhoto, type PhotoSource } from './model/pickPhoto';
+export type { ScanFailure } from './model/ScanError';
+export { useScanSubmission } from './model/useScanSubmission';

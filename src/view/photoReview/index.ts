@@ -1,0 +1,1 @@
+export { PhotoReviewView } from './ui/PhotoReviewView';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScanItem } from '~/entity/scan';
+import type { TextVariant } from '~/shared/theme';
+import { Text } from '~/shared/ui';
+
+import { LabelCrop } from './photo/LabelCrop';
+import { useOpenScan } from '../model/ScanContext';
+
+const CROP_SIZE = { lineThickness: 28, maxLength: 150 };
+
+interface ItemLabelProps {
+  item: ScanItem;
+  variant?: TextVariant;
+}
+
+/** Shows the printed name. One that could not be read is cropped from the photo where possible. */
+export function ItemLabel({ item, variant }: ItemLabelProps): ReactNode {
+  const { t } = useTranslation();
+  const { kind, photo } = useOpenScan().scan;
+  if (item.label) return <Text variant={variant}>{item.label}</Text>;
+  if (photo && item.labelBoundingBox) {
+    return <LabelCrop photo={photo} box={item.labelBoundingBox} {...CROP_SIZE} />;
+  }
+  return <Text color="foreground-secondary">{t(`result.unnamed.${kind}`)}</Text>;
+}

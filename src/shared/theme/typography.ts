@@ -24,6 +24,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 0,
     maxScale: 2,
   },
+  footnote: { fontSize: 12, lineHeight: 16, fontWeight: 400, letterSpacing: 0, maxScale: 1.4 },
   tab: { fontSize: 11, lineHeight: 14, fontWeight: 600, letterSpacing: -0.1, maxScale: 1.2 },
 } satisfies Record<string, TextStyleToken>;
 

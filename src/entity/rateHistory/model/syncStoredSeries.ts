@@ -22,7 +22,7 @@ interface SeriesSyncOptions {
   /** The `fetchedAt` of the current rate snapshot. */
   ratesFetchedAt: string;
   signal?: AbortSignal;
-  /** Receives the completed fraction of the downloads, from 0 to 1, unless none is needed. */
+  /** Called after each download with the completed fraction, up to 1. */
   onProgress?(progress: number): void;
 }
 
@@ -50,7 +50,6 @@ export async function syncStoredSeries(
     onProgress?.(downloadedCount / outdatedCodes.length);
   }
 
-  onProgress?.(0);
   const results = await Promise.allSettled(
     outdatedCodes.map(limitAsync(downloadSeries, MAX_CONCURRENT_DOWNLOADS))
   );

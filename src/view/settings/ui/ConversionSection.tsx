@@ -8,6 +8,7 @@ import { useApplicableRules } from '~/feature/quote';
 import { useStorageMutation } from '~/shared/services';
 import { ListRow, ListSection } from '~/shared/ui';
 
+import { OfflineModeRow } from './OfflineModeRow';
 import { changeHomeCurrency } from '../model/changeHomeCurrency';
 
 export function ConversionSection(): ReactNode {
@@ -44,6 +45,7 @@ export function ConversionSection(): ReactNode {
         value={ruleCount > 0 ? t('settings.activeRules', { count: ruleCount }) : undefined}
         onPress={() => router.navigate('/rules')}
       />
+      <OfflineModeRow />
     </ListSection>
   );
 }

@@ -1,0 +1,4 @@
+export { syncOfflineData } from './model/syncOfflineData';
+export { useDownloadProgress } from './model/useDownloadProgress';
+export { useOfflineHistory } from './model/useOfflineHistory';
+export { useOfflineSync } from './model/useOfflineSync';

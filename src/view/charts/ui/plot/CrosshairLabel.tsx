@@ -1,0 +1,34 @@
+import { clamp } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '~/shared/ui';
+
+import type { PlotPoint } from '../../model/buildChartGeometry';
+import { usePointFormatter } from '../../model/usePointFormatter';
+
+interface CrosshairLabelProps {
+  point: PlotPoint;
+  plotWidth: number;
+}
+
+/** The rate and date of `point`, above the plot, where the finger does not cover them. */
+export function CrosshairLabel({ point, plotWidth }: CrosshairLabelProps): ReactNode {
+  const formatPoint = usePointFormatter();
+  const [labelWidth, setLabelWidth] = useState(0);
+  const { rate, date } = formatPoint(point);
+  const translateX = clamp(point.x - labelWidth / 2, 0, plotWidth - labelWidth);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}
+      className="absolute bottom-full max-w-full rounded-[10px] bg-foreground px-2.5 py-1"
+      style={{ opacity: labelWidth > 0 ? 1 : 0, transform: [{ translateX }] }}>
+      <Text variant="caption" color="background" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text variant="caption-strong" color="background">
+          {rate}
+        </Text>
+        {` · ${date}`}
+      </Text>
+    </View>
+  );
+}

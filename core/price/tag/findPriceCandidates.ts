@@ -6,7 +6,7 @@ import type { PriceCandidate } from './tagPrice';
 import { MAX_SYMBOL_DISTANCE, MIN_NAME_LETTER_COUNT } from './tagSettings';
 import type { BoundingBox } from '../../api/scan';
 import { matchAt } from '../../text/matchAt';
-import { getBoxDistance } from '../boxes';
+import { getBoxDistance, isOnLine } from '../boxes';
 import { findPrices } from '../findPrices';
 import type { PrintedPrice } from '../printedPrice';
 import type { TextBlock } from '../textBlock';
@@ -24,7 +24,8 @@ function estimateBox({ text, box }: TextBlock, { start, end }: PrintedPrice): Bo
 function findNearestSymbol(priceBox: BoundingBox, symbols: DetachedSymbol[]): readonly string[] {
   const getDistance = ({ box }: DetachedSymbol): number => getBoxDistance(box, priceBox);
   const nearSymbols = symbols.filter(
-    (symbol) => getDistance(symbol) <= MAX_SYMBOL_DISTANCE * priceBox.height
+    (symbol) =>
+      isOnLine(symbol.box, priceBox) && getDistance(symbol) <= MAX_SYMBOL_DISTANCE * priceBox.height
   );
   return findMinimum(nearSymbols, getDistance)?.currencyCodes ?? [];
 }

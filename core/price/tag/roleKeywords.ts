@@ -50,7 +50,7 @@ export const ROLE_KEYWORDS: Record<PriceRole, string[]> = {
     'ohne app, ohne karte, inkl. mwst, sans carte, sin tarjeta, con iva, senza carta',
     'sem cartão, não sócio, varejo, ej medlem, bez karty, bez aplikacji, s dph, kartsız',
     'без карты, без картки, 税込, 含税, 非会员, 非會員, 非会員, 비회원',
-    '6e3 kap, be3 kap, 5e3 kap, 税达, 税辽, 税迟, 税入, 税认',
+    '6e3, e3 kapt, 3 kaptb, 税达, 税辽, 税迟, 税入, 税认',
   ],
   // A price that needs a membership or a quantity, or that excludes tax.
   conditional: [
@@ -60,7 +60,7 @@ export const ROLE_KEYWORDS: Record<PriceRole, string[]> = {
     'con tarjeta, socio, socios, soci, con carta, sin iva, cooperado, clube, com cartão, atacado',
     'medlem, z kartą, z aplikacją, przy zakupie, s kartou, bez dph, kartlı, thành viên',
     'по карте, с картой, з карткою, 会员, 會員, 会員, 회원, สมาชิก, 税抜, 税別, 本体, 未税',
-    'no kapte, c kapto, 税拔, 税别',
+    'o kapte, 0 kapte, c kapto, 税拔, 税别',
   ],
   // Only says that the number is a price.
   current: [

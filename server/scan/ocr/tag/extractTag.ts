@@ -1,4 +1,7 @@
+import { difference } from 'es-toolkit';
+
 import type { ScanResponse } from '@core/api/scan';
+import { parsePrice } from '@core/price/parsePrice';
 
 import { extractTagItems } from './extractTagItems';
 import { rereadBlocks } from './secondPass/rereadBlocks';
@@ -6,14 +9,28 @@ import type { TagPage } from './TagPage';
 import { detectCurrency } from '../currency/detectCurrency';
 import type { LineRecognizer } from '../menu/recognition/LineRecognizer';
 
+/** The first pass reads ฿ as $, and 円 and 원 as 元. Those three rarely have decimals. */
+const LOOKALIKE_CURRENCY_CODES = ['USD', 'CNY'];
+
+function mayBeLookalike({ blocks }: TagPage, currencyCode = ''): boolean {
+  return (
+    LOOKALIKE_CURRENCY_CODES.includes(currencyCode) &&
+    !blocks.some(({ text }) => parsePrice(text)?.hasFraction)
+  );
+}
+
 /** Reads a tag with both passes. `currencyCode` is the currency that the first pass shows. */
 export async function extractTag(
   page: TagPage,
   { currencyCode, currencyHint }: { currencyCode?: string; currencyHint?: string },
   recognizer: LineRecognizer
 ): Promise<Pick<ScanResponse, 'items' | 'sourceCurrency'>> {
-  const blocks = await rereadBlocks(page, currencyCode, recognizer);
-  const sourceCurrency = currencyCode ?? detectCurrency(blocks, currencyHint);
-  const items = await extractTagItems({ ...page, blocks }, sourceCurrency ?? undefined);
-  return { sourceCurrency, items };
+  const certainCode = mayBeLookalike(page, currencyCode) ? undefined : currencyCode;
+  const blocks = await rereadBlocks(page, certainCode, recognizer);
+  const sourceCode =
+    certainCode ?? detectCurrency(difference(blocks, page.blocks), currencyHint) ?? currencyCode;
+  return {
+    sourceCurrency: sourceCode ?? null,
+    items: await extractTagItems({ ...page, blocks }, sourceCode),
+  };
 }

@@ -48,13 +48,15 @@ function getCenterLevels(crop: LineCrop): number[] {
 }
 
 /** Separates the ink of `crop` from its background, whichever of the two is darker. */
-export function findGlyphs(crop: LineCrop): LineGlyphs {
-  const { threshold } = splitLevels(Uint8Array.from(getCenterLevels(crop)));
+export function findGlyphs(crop: LineCrop, minInkCoverage: number): LineGlyphs {
+  const { threshold, darkLevel, lightLevel } = splitLevels(Uint8Array.from(getCenterLevels(crop)));
   const backgroundLevel = measureBackground(crop);
-  const isBackgroundDark = backgroundLevel <= threshold;
-  const isInk = (level: number): boolean => level <= threshold !== isBackgroundDark;
+  const [inkLevel, paperLevel] =
+    backgroundLevel > threshold ? [darkLevel, lightLevel] : [lightLevel, darkLevel];
 
-  const mask = crop.data.map((level) => Number(isInk(level)));
+  const mask = crop.data.map((level) =>
+    Number((level - paperLevel) / (inkLevel - paperLevel) >= minInkCoverage)
+  );
   const glyphs = new Image(crop.width, crop.height, 1, mask)
     .contours()
     .sort((first, second) => first.x - second.x);

@@ -7,6 +7,12 @@ export const CROP_RIGHT_MARGIN = 1;
 /** Every crop is scaled to this many rows before its glyphs are measured. */
 export const ANALYSIS_HEIGHT = 160;
 
+/**
+ * A pixel is ink from this point between the background (0) and the print (1). The second value
+ * separates glyphs that touch in a blurred photo.
+ */
+export const MIN_INK_COVERAGES = [0.5, 0.75];
+
 /** The height of the integer's digits, as a multiple of the block's height. */
 export const MIN_INTEGER_HEIGHT = 0.45;
 export const MAX_INTEGER_HEIGHT = 1.6;

@@ -6,8 +6,8 @@ import { MAX_INSPECTED_BLOCK_COUNT, MISSED_INTEGER_SIZE } from './glyphSettings'
 import { rereadSmallDigits } from './rereadSmallDigits';
 import type { TagPage } from './TagPage';
 
-/** Mostly digits, without a decimal fraction. */
-const INTEGER_BLOCK_PATTERN = /^(?!.*\d[.,]\d\d(?!\d))\D{0,4}\d[\d.,° ]{0,9}\D{0,4}$/;
+/** Mostly digits, without a decimal fraction. 25€⁵⁰ can be read as `25e50`. */
+const INTEGER_BLOCK_PATTERN = /^(?!.*\d[.,]\d\d(?!\d))\D{0,4}\d[\d.,° ]{0,9}(?:\D\d\d?)?\D{0,4}$/;
 const CENTS_BLOCK_PATTERN = /^\D?\d{2,3}$/;
 const NUMBER_FRAGMENT_PATTERN = /^\D?\d{1,3}\D{0,3}$/;
 

@@ -5,9 +5,8 @@ import { classifyKind } from './kind/classifyKind';
 import { extractMenu } from './menu/extractMenu';
 import type { LineRecognizer } from './menu/recognition/LineRecognizer';
 import type { OcrPage } from './OcrPage';
-import { extractReceipt } from './receipt/extractReceipt';
-import { readReceiptLines } from './receipt/lines/readReceiptLines';
-import { extractTagItems } from './tag/extractTagItems';
+import { readReceipt } from './receipt/readReceipt';
+import { extractTag } from './tag/extractTag';
 
 type ScanParameters = Pick<ScanRequest, 'kind' | 'language' | 'currencyHint'>;
 
@@ -23,11 +22,11 @@ export async function interpretPage(
   const currencyCode = sourceCurrency ?? undefined;
   const kind = requestedKind === 'auto' ? classifyKind(page.blocks, currencyCode) : requestedKind;
 
+  const options = { language, currencyCode, currencyHint };
   const extractors: Record<ScanKind, () => Promise<Partial<ScanResponse>>> = {
-    tag: async () => ({ items: await extractTagItems(page, currencyCode) }),
-    receipt: async () => extractReceipt(readReceiptLines(page.blocks, currencyCode), currencyCode),
+    tag: () => extractTag(page, options, lineRecognizer),
+    receipt: () => readReceipt(page, options, lineRecognizer),
     menu: async () => {
-      const options = { language, currencyCode, currencyHint };
       const { blocks, ...menu } = await extractMenu(page, options, lineRecognizer);
       return { ...menu, sourceCurrency: detectCurrency(blocks, currencyHint) ?? sourceCurrency };
     },

@@ -8,6 +8,7 @@ import type { TextBlock } from '@core/price/textBlock';
 
 import type { ScanInput } from '../ScanExtractor';
 import { decodePhoto } from './engine/decodePhoto';
+import { scaleBox } from './engine/geometry';
 import { loadOcrModels } from './engine/loadOcrModels';
 import { readPage } from './engine/readPage';
 import { interpretPage } from './interpretPage';
@@ -28,21 +29,9 @@ async function extractScan({ image, ...parameters }: ScanInput): Promise<ScanRes
 async function recognizeText(image: Buffer): Promise<TextBlock[]> {
   const photo = await decodePhoto(image);
   const page = await readPage(photo, await modelsPromise);
-  const { width: photoWidth, height: photoHeight } = photo.originalSize;
   return page.blocks
     .filter(({ text }) => text !== '')
-    .map(({ text, box }) => {
-      const { x, y, width, height } = page.locateInPhoto(box);
-      return {
-        text,
-        box: {
-          x: x * photoWidth,
-          y: y * photoHeight,
-          width: width * photoWidth,
-          height: height * photoHeight,
-        },
-      };
-    });
+    .map(({ text, box }) => ({ text, box: scaleBox(page.locateInPhoto(box), photo.originalSize) }));
 }
 
 workerpool.worker({ extractScan, recognizeText });

@@ -3,6 +3,7 @@ import { DEFAULT_RECOGNITION_OPTIONS, Image } from 'paddleocr';
 
 import type { RecognizedText, RgbImage } from '../OcrPage';
 import { decodeCtcOutput } from './decodeCtcOutput';
+import { LONG_LINE_COMPRESSION, MAX_UNCOMPRESSED_ASPECT_RATIO } from './engineSettings';
 import type { Region } from './geometry';
 import { sampleRegion } from './sampleRegion';
 
@@ -20,7 +21,7 @@ export function createRegionRecognizer(
   alphabet: string[]
 ): RegionRecognizer {
   return async (image, region) => {
-    const frameCount = Math.ceil(((region.width / region.height) * INPUT_HEIGHT) / FRAME_WIDTH);
+    const frameCount = Math.ceil((getInputAspectRatio(region) * INPUT_HEIGHT) / FRAME_WIDTH);
     const width = Math.min(Math.max(frameCount, MIN_FRAME_COUNT), MAX_FRAME_COUNT) * FRAME_WIDTH;
     const { data } = sampleRegion(image, region, { width, height: INPUT_HEIGHT });
     const input = new Image(width, INPUT_HEIGHT, 3, data).tensor({
@@ -32,4 +33,9 @@ export function createRegionRecognizer(
     const [output] = Object.values(outputs);
     return decodeCtcOutput(output?.data as Float32Array, alphabet);
   };
+}
+
+function getInputAspectRatio({ width, height }: Region): number {
+  const excess = Math.max(width / height - MAX_UNCOMPRESSED_ASPECT_RATIO, 0);
+  return width / height - LONG_LINE_COMPRESSION * excess;
 }

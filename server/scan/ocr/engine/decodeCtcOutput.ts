@@ -2,18 +2,27 @@ import type { RecognizedText } from '../OcrPage';
 import { getMean } from '../statistics';
 
 const BLANK_INDEX = 0;
+/** The model is trained mostly on Chinese, so it underrates the spaces between words. */
+const MIN_SPACE_PROBABILITY = 0.05;
+const WORD_BOUNDARY_PATTERN = /^(?:[a-z][a-z\d]|\d[a-z])$/i;
 
-/** Greedy CTC decoding. `probabilities` holds one row of `alphabet.length` values per frame. */
+/** Greedy CTC decoding. Each frame has a value per `alphabet` entry, from the blank to the space. */
 export function decodeCtcOutput(probabilities: Float32Array, alphabet: string[]): RecognizedText {
   let text = '';
   const confidences: number[] = [];
   let previousIndex = BLANK_INDEX;
+  let isAfterGap = false;
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
     const frame = probabilities.subarray(offset, offset + alphabet.length);
     const { index, probability } = findMostProbable(frame);
     if (index !== BLANK_INDEX && index !== previousIndex) {
-      text += alphabet[index];
+      const character = alphabet[index];
+      if (isAfterGap && WORD_BOUNDARY_PATTERN.test(text.slice(-1) + character)) text += ' ';
+      text += character;
       confidences.push(probability);
+      isAfterGap = false;
+    } else {
+      isAfterGap ||= (frame.at(-1) ?? 0) >= MIN_SPACE_PROBABILITY;
     }
     previousIndex = index;
   }

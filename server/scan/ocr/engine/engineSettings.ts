@@ -4,13 +4,24 @@ export const MAX_PHOTO_PIXEL_COUNT = 4_000_000;
 /** Detection time is proportional to the pixel count of its input. */
 export const DETECTION_PIXEL_COUNT = 600_000;
 export const MAX_DETECTION_SCALE = 2;
+/** In input pixels. The detector merges and misses thinner lines, so it zooms in on them. */
+export const MIN_DETECTED_LINE_HEIGHT = 19;
+export const TARGET_DETECTED_LINE_HEIGHT = 26;
+export const FINE_DETECTION_PIXEL_COUNT = 1_000_000;
+export const TEXT_AREA_MARGIN_SHARE = 0.05;
 /** The detector misses or splits very tall glyphs, so a sparse page gets a second, coarse pass. */
 export const COARSE_DETECTION_PIXEL_COUNT = 50_000;
 export const MAX_SPARSE_REGION_COUNT = 30;
 /** A large region's shorter side is at least this share of the photo's shorter side. */
 export const MIN_LARGE_REGION_SHARE = 0.12;
+/** A smaller region inside a large one is separate text, such as cents or a symbol. */
+export const MIN_FRAGMENT_SIZE_RATIO = 0.6;
 /** Bounds the recognition time of a page of dense print. */
 export const MAX_REGION_COUNT = 400;
+
+/** Recognition time is proportional to the input width. A line longer than a price is narrowed. */
+export const MAX_UNCOMPRESSED_ASPECT_RATIO = 4;
+export const LONG_LINE_COMPRESSION = 0.3;
 
 /** A region of at least this aspect ratio holds several characters and has a direction. */
 export const MIN_LINE_ELONGATION = 2;

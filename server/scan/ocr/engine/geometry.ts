@@ -1,3 +1,7 @@
+import { clamp } from 'es-toolkit';
+
+import type { BoundingBox } from '@core/api/scan';
+
 export interface Point {
   x: number;
   y: number;
@@ -38,4 +42,30 @@ export function getElongation({ width, height }: Size): number {
 export function containsPoint(region: Region, { x, y }: Point): boolean {
   const offset = rotatePoint({ x: x - region.center.x, y: y - region.center.y }, -region.angle);
   return Math.abs(offset.x) <= region.width / 2 && Math.abs(offset.y) <= region.height / 2;
+}
+
+export function getThickness({ width, height }: Size): number {
+  return Math.min(width, height);
+}
+
+/** Returns the whole pixels of `photo` that enclose `region`. */
+export function getBounds({ center, width, height, angle }: Region, photo: Size): BoundingBox {
+  const cosine = Math.abs(Math.cos(angle));
+  const sine = Math.abs(Math.sin(angle));
+  const halfWidth = (width * cosine + height * sine) / 2;
+  const halfHeight = (width * sine + height * cosine) / 2;
+  const x = clamp(Math.round(center.x - halfWidth), 0, photo.width);
+  const y = clamp(Math.round(center.y - halfHeight), 0, photo.height);
+  const right = clamp(Math.round(center.x + halfWidth), 0, photo.width);
+  const bottom = clamp(Math.round(center.y + halfHeight), 0, photo.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+export function scaleBox({ x, y, width, height }: BoundingBox, scale: Size): BoundingBox {
+  return {
+    x: x * scale.width,
+    y: y * scale.height,
+    width: width * scale.width,
+    height: height * scale.height,
+  };
 }

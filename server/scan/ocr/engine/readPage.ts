@@ -2,7 +2,7 @@ import type { BoundingBox } from '@core/api/scan';
 
 import type { OcrPage, RgbImage } from '../OcrPage';
 import { findTextRegions } from './findTextRegions';
-import { type Region, rotatePoint, type Size } from './geometry';
+import { getBounds, type Region, rotatePoint, scaleBox, type Size } from './geometry';
 import type { OcrModels } from './loadOcrModels';
 import { readUprightText } from './readUprightText';
 import { sampleRegion } from './sampleRegion';
@@ -35,18 +35,6 @@ function mapToPhoto({ x, y, width, height }: BoundingBox, pageAngle: number): Re
   return { center, width, height, angle: pageAngle };
 }
 
-function getRelativeBounds({ center, width, height, angle }: Region, photo: Size): BoundingBox {
-  const cosine = Math.abs(Math.cos(angle));
-  const sine = Math.abs(Math.sin(angle));
-  const halfWidth = (width * cosine + height * sine) / 2;
-  const halfHeight = (width * sine + height * cosine) / 2;
-  const clampFraction = (fraction: number): number => Math.min(Math.max(fraction, 0), 1);
-  const x = clampFraction((center.x - halfWidth) / photo.width);
-  const y = clampFraction((center.y - halfHeight) / photo.height);
-  return {
-    x,
-    y,
-    width: clampFraction((center.x + halfWidth) / photo.width) - x,
-    height: clampFraction((center.y + halfHeight) / photo.height) - y,
-  };
+function getRelativeBounds(region: Region, photo: Size): BoundingBox {
+  return scaleBox(getBounds(region, photo), { width: 1 / photo.width, height: 1 / photo.height });
 }

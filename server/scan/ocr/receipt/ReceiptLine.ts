@@ -1,6 +1,6 @@
 import type { BoundingBox } from '@core/api/scan';
-import type { TextBlock } from '@core/price/textBlock';
 
+import type { OcrBlock } from '../OcrPage';
 import type { KeywordKind } from './keywords/KeywordSet';
 
 export type LineRole = Exclude<KeywordKind, 'included' | 'column' | 'document'> | 'unlabelled';
@@ -9,6 +9,7 @@ export interface LinePrice {
   amount: number;
   box: BoundingBox;
   currencyCodes: readonly string[];
+  hasFraction: boolean;
   /** Printed without decimals, grouping or a symbol, so it may be a count or an identifier. */
   isBare: boolean;
 }
@@ -18,7 +19,7 @@ export interface ReceiptLine {
   index: number;
   text: string;
   /** The blocks before the price. */
-  labelBlocks: TextBlock[];
+  labelBlocks: OcrBlock[];
   keywordKinds: Set<KeywordKind>;
   role: LineRole;
   /** Every amount in the row, from left to right. */
@@ -33,4 +34,8 @@ export interface PricedLine extends ReceiptLine {
 
 export function isPriced(line: ReceiptLine): line is PricedLine {
   return line.price !== undefined;
+}
+
+export function replaceAmount(line: PricedLine, amount: number): PricedLine {
+  return { ...line, price: { ...line.price, amount } };
 }

@@ -18,3 +18,8 @@ export function sumExactly(amounts: number[]): number {
 export function getSignedAmount({ role, price }: PricedLine): number {
   return role === 'discount' ? -Math.abs(price.amount) : price.amount;
 }
+
+/** Returns the amount that `digits` is without its decimal separator: 1679 gives 16.79. */
+export function restoreCents(digits: number): number {
+  return digits / 100;
+}

@@ -1,24 +1,36 @@
 /** A price may be followed by a currency code or a tax class, but not by words. */
 export const MAX_SUFFIX_LETTER_COUNT = 4;
-export const MAX_TAX_CLASS_NUMBER = 27;
-/** Relative to the sum of a receipt's decimal amounts. */
-export const MAX_WHOLE_AMOUNT_RATIO = 1.5;
+export const MAX_TAX_RATE = 27;
+/** In line heights. */
+export const MAX_CHARACTER_WIDTH = 0.7;
+export const GLYPH_HEIGHT = 0.75;
+
+/** Below this confidence, text is typically another script read as Latin lookalikes. */
+export const MIN_LEGIBLE_CONFIDENCE = 0.8;
+/** With this share of illegible labels, the second pass looks for the receipt's script. */
+export const MIN_ILLEGIBLE_SHARE = 0.3;
+export const SCRIPT_SAMPLE_COUNT = 10;
+export const MIN_LABEL_CONFIDENCE = 0.6;
 
 /** Points for each kind of evidence that an amount is the total. */
 export const TOTAL_EVIDENCE_WEIGHTS = {
   dueKeyword: 1,
   totalKeyword: 3,
   sumKeyword: 2,
-  cardPayment: 2,
+  cardPayment: 2.5,
   cashPayment: 3,
   sumOfPrecedingLines: 3,
   repetition: 1,
   secondRepetition: 1,
   foreignCurrency: -4,
   bareNumber: -1,
-  fractionOfBill: -4,
+  largestSoFar: 0.5,
+  fractionOfBill: -5,
+  multipleOfBill: -5,
 };
 export const MIN_TOTAL_SCORE = 2;
+/** A total this many times the sum of all other amounts has gained a digit or lost a separator. */
+export const MAX_TOTAL_RATIO = 5;
 /** How many priced lines may separate a sum from the total that supersedes it. */
 export const MAX_ADJUSTMENT_COUNT = 6;
 
@@ -28,6 +40,7 @@ export const MAX_TAX_SHARE = 0.25;
 export const COMMON_TAX_RATES = [
   5, 6, 7, 8, 9, 10, 11, 12, 13, 15, 16, 18, 19, 20, 21, 22, 23, 24, 25,
 ];
+export const MAX_TAX_ABBREVIATION_LENGTH = 4;
 /** How many rows below its heading a tax table extends. */
 export const MAX_TAX_TABLE_ROW_COUNT = 5;
 
@@ -38,3 +51,5 @@ export const MIN_NAME_LETTER_COUNT = 2;
 export const MAX_UNMARKED_QUANTITY = 20;
 /** A "total" below this share of the bill is part of a product's name. */
 export const MIN_SUBTOTAL_SHARE = 0.5;
+/** A bare integer below this share of the total is a count. */
+export const MIN_BARE_ITEM_SHARE = 0.005;

@@ -1,12 +1,8 @@
-import { median } from 'es-toolkit';
-
-import { getRight } from '@core/price/boxes';
-
 import { getSignedAmount } from '../arithmetic';
 import { ADJUSTMENT_ROLES, SUM_ROLES } from '../lineRoles';
-import type { LineRole, PricedLine } from '../ReceiptLine';
-import { MAX_PRICE_COLUMN_OFFSET, MIN_SUBTOTAL_SHARE } from '../receiptSettings';
-import { isUnitPriceLine } from './parseItemText';
+import { isPriced, type LineRole, type PricedLine, type ReceiptLine } from '../ReceiptLine';
+import { MIN_SUBTOTAL_SHARE } from '../receiptSettings';
+import { selectPriceColumn } from './selectPriceColumn';
 
 export interface ItemCandidate {
   line: PricedLine;
@@ -18,12 +14,11 @@ export interface ItemCandidate {
 const NON_ITEM_ROLES: LineRole[] = ['tax', 'note', 'subtotal', 'count'];
 
 /** Returns the lines above the total that may be items. */
-export function findItemCandidates(lines: PricedLine[], totalLine?: PricedLine): ItemCandidate[] {
+export function findItemCandidates(lines: ReceiptLine[], totalLine?: PricedLine): ItemCandidate[] {
   const total = totalLine?.price.amount ?? 0;
-  const billLines = lines.filter(
-    ({ index, price }) => index < (totalLine?.index ?? Infinity) && price.amount !== 0
-  );
-  const columnLines = selectPriceColumn(billLines, totalLine);
+  const linesAboveTotal = lines.slice(0, totalLine?.index);
+  const billLines = linesAboveTotal.filter(isPriced).filter(({ price }) => price.amount !== 0);
+  const columnLines = selectPriceColumn(linesAboveTotal, totalLine);
   const sumLines = billLines
     .filter(
       ({ role, price }) => SUM_ROLES.includes(role) && price.amount >= MIN_SUBTOTAL_SHARE * total
@@ -37,7 +32,7 @@ export function findItemCandidates(lines: PricedLine[], totalLine?: PricedLine):
   function isLikelyItem(line: PricedLine): boolean {
     const { index, role, price } = line;
     if (!columnLines.includes(line) || NON_ITEM_ROLES.includes(role)) return false;
-    if (ADJUSTMENT_ROLES.includes(role)) return true;
+    if (ADJUSTMENT_ROLES.includes(role)) return price.amount !== total;
     if (index >= summaryIndex) return role === 'unlabelled' && price.amount < 0;
     // Among the items, "bar", "card" or "tip" is part of a product's name.
     return index <= (lastItem?.index ?? -1);
@@ -46,18 +41,4 @@ export function findItemCandidates(lines: PricedLine[], totalLine?: PricedLine):
   return billLines
     .filter((line) => !sumLines.includes(line))
     .map((line) => ({ line, amount: getSignedAmount(line), isLikely: isLikelyItem(line) }));
-}
-
-/** Keeps the prices that are printed like the total and aligned with the others. */
-function selectPriceColumn(lines: PricedLine[], totalLine?: PricedLine): PricedLine[] {
-  const acceptsBare = totalLine?.price.isBare || lines.every(({ price }) => price.isBare);
-  const prices = lines.filter(
-    (line) => (acceptsBare || !line.price.isBare) && !isUnitPriceLine(line)
-  );
-  const columnRight = median(
-    [...prices, ...(totalLine ? [totalLine] : [])].map(({ price }) => getRight(price.box))
-  );
-  return prices.filter(
-    ({ price: { box } }) => columnRight - getRight(box) <= MAX_PRICE_COLUMN_OFFSET * box.height
-  );
 }

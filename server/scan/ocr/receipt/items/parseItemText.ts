@@ -21,10 +21,10 @@ const UNIT_PRICE = String.raw`${CURRENCY}? ?\d+[.,]\d\d(?!\d? ?[cm]?l)`;
 const MULTIPLIER = `${NUMBER} ?${UNIT}?\\.? ?${TIMES}`;
 
 const FINAL_MULTIPLIER_PATTERN = new RegExp(`${MULTIPLIER}$`, 'i');
-const MULTIPLICATION_PATTERN = new RegExp(`(?:^| )${MULTIPLIER} ?${UNIT_PRICE}.*$`, 'i');
+const MULTIPLICATION_PATTERN = new RegExp(`(?:^|[ (])${MULTIPLIER} ?${UNIT_PRICE}.*$`, 'i');
 const MARKED_QUANTITY_PATTERN = new RegExp(
   [
-    `^(\\d{1,3}) ?${TIMES}`,
+    `^([1-9]\\d{0,2}) ?${TIMES}`,
     ` (\\d\\d?) ?(?:${TIMES}|[份瓶杯碗件位])$`,
     ` ${TIMES} ?(\\d\\d?)$`,
   ].join('|'),

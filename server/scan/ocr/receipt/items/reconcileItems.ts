@@ -3,16 +3,13 @@ import { sumBy } from 'es-toolkit';
 import { isSameAmount } from '../arithmetic';
 import type { ItemCandidate } from './findItemCandidates';
 
-/** Returns the most likely selection of `candidates` that adds up to one of `targetSums`. */
-export function reconcileItems(
-  candidates: ItemCandidate[],
-  targetSums: number[]
-): ItemCandidate[] | undefined {
+/** Returns the likeliest selection that adds up to one of `targetSums`, or else the likely items. */
+export function reconcileItems(candidates: ItemCandidate[], targetSums: number[]): ItemCandidate[] {
   for (const selection of generateSelections(candidates)) {
     const sum = sumBy(selection, ({ amount }) => amount);
     if (targetSums.some((targetSum) => isSameAmount(sum, targetSum))) return selection;
   }
-  return undefined;
+  return candidates.filter(({ isLikely }) => isLikely);
 }
 
 function* generateSelections(candidates: ItemCandidate[]): Generator<ItemCandidate[]> {

@@ -6,7 +6,7 @@ export const EASTERN_EUROPE_KEYWORDS: Record<string, KeywordSet> = {
     total: 'suma, razem',
     subtotal: 'podsuma',
     net: 'sprzedaż, sprzed, opodatk',
-    tax: 'ptu, podatek, suma ptu',
+    tax: 'ptu, ptu a, ptu b, ptu c, podatek, suma ptu',
     tip: 'napiwek',
     discount: 'rabat, opust',
     cash: 'gotówka, wpłata',

@@ -1,23 +1,24 @@
+import type { BoundingBox } from '@core/api/scan';
 import { findPrices } from '@core/price/findPrices';
 import { joinBlocks } from '@core/price/joinBlocks';
 import type { PrintedPrice } from '@core/price/printedPrice';
 import { countLetters } from '@core/price/tag/countLetters';
-import type { TextBlock } from '@core/price/textBlock';
 
+import type { OcrBlock } from '../../OcrPage';
 import { findKeywordKinds } from '../keywords/findKeywordKinds';
 import type { ReceiptLine } from '../ReceiptLine';
-import { MAX_SUFFIX_LETTER_COUNT, MAX_TAX_CLASS_NUMBER } from '../receiptSettings';
+import { MAX_CHARACTER_WIDTH, MAX_SUFFIX_LETTER_COUNT, MAX_TAX_RATE } from '../receiptSettings';
 import { findLineRole } from './findLineRole';
 
 interface RowPrice extends PrintedPrice {
-  block: TextBlock;
+  block: OcrBlock;
   isBare: boolean;
 }
 
 const BARE_NUMBER_PATTERN = /^\d+$/;
 
 export function readReceiptLine(
-  row: TextBlock[],
+  row: OcrBlock[],
   index: number,
   currencyCode?: string
 ): ReceiptLine {
@@ -34,32 +35,35 @@ export function readReceiptLine(
 
   const finalPrice = findFinalPrice(prices);
   if (!finalPrice) return { ...line, labelBlocks: row };
-  const { block, start, end, amount, currencyCodes, isBare } = finalPrice;
+  const { block, start, end, amount, currencyCodes, hasFraction, isBare } = finalPrice;
   const blockIndex = row.indexOf(block);
-  const suffix = joinBlocks([sliceBlock(block, end), ...row.slice(blockIndex + 1)]);
-  if (countLetters(suffix.text) > MAX_SUFFIX_LETTER_COUNT) return { ...line, labelBlocks: row };
+  const suffix = block.text.slice(end) + joinBlocks(row.slice(blockIndex + 1)).text;
+  if (countLetters(suffix) > MAX_SUFFIX_LETTER_COUNT) return { ...line, labelBlocks: row };
 
-  const { box } = sliceBlock(block, start, end);
+  const [prefixBox, box] = splitBox(block, start);
+  const prefix = { ...block, text: block.text.slice(0, start).trim(), box: prefixBox };
+  const hasPrefix = start > 0 || prefixBox.width > prefixBox.height;
   return {
     ...line,
-    labelBlocks: [...row.slice(0, blockIndex), ...(start > 0 ? [sliceBlock(block, 0, start)] : [])],
-    price: { amount: amount.toNumber(), box, currencyCodes, isBare },
+    labelBlocks: [...row.slice(0, blockIndex), ...(hasPrefix ? [prefix] : [])],
+    price: { amount: amount.toNumber(), box, currencyCodes, hasFraction, isBare },
   };
 }
 
 /** A small integer after a formatted amount is a tax class or a rate. */
 function findFinalPrice(prices: RowPrice[]): RowPrice | undefined {
   return (
-    prices.findLast(({ isBare, amount }) => !isBare || amount.gt(MAX_TAX_CLASS_NUMBER)) ??
-    prices.at(-1)
+    prices.findLast(({ isBare, amount }) => !isBare || amount.gt(MAX_TAX_RATE)) ?? prices.at(-1)
   );
 }
 
-/** Assumes a monospaced font. */
-function sliceBlock({ text, box }: TextBlock, start: number, end = text.length): TextBlock {
-  const characterWidth = box.width / text.length;
-  return {
-    text: text.slice(start, end).trim(),
-    box: { ...box, x: box.x + start * characterWidth, width: (end - start) * characterWidth },
-  };
+/** Measures from the right, since OCR omits the characters of a name in an unknown script. */
+function splitBox({ text, box }: OcrBlock, textOffset: number): [BoundingBox, BoundingBox] {
+  const characterWidth = Math.min(box.width / text.length, MAX_CHARACTER_WIDTH * box.height);
+  const rightWidth = (text.length - textOffset) * characterWidth;
+  const leftWidth = box.width - rightWidth;
+  return [
+    { ...box, width: leftWidth },
+    { ...box, x: box.x + leftWidth, width: rightWidth },
+  ];
 }

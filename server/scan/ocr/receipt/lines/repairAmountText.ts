@@ -2,11 +2,13 @@ import { normalizeCharacters } from '@core/text/normalizeCharacters';
 
 /** Each pattern and its replacement undo one way in which a printer or OCR distorts an amount. */
 const REPAIRS: Record<string, [RegExp, string]> = {
-  letterForZero: [/(?<=[\d.,])[Oo](?=[\d.,Oo]|$)|[Oo](?=[.,]\d\d$)(?<![A-Za-z]{3}|[Nn].)/g, '0'],
-  spaceAtSeparator: [/(?<=\d)(?: ([.,]) ?|([.,]) )(?=\d{2,3}(?![\d.,]))/g, '$1$2'],
+  letterForLaterZero: [/(?<=\d[.,]?[Oo]{0,2})[Oo](?![A-NP-Za-np-z]|[Oo][A-NP-Za-np-z])/g, '0'],
+  letterForFirstZero: [/(?<=^[^Nn]?| )[Oo](?=[., ]\d\d$)/, '0'],
+  spaceAtSeparator: [/(?<=\d)(?: ([.,]) ?|([.,]) )(?=\d{2,3}\D{0,6}$)/, '$1$2'],
   doubledSeparator: [/(?<=\d)[.,]([.,])(?=\d)/g, '$1'],
-  parenthesesForMinus: [/^\(([\d.,]{4,})\)$/, '-$1'],
+  parenthesesForMinus: [/^\(([$£]?\d+[.,][\d.,]{2,})\)$/, '-$1'],
   attachedTaxClass: [/(?<=\d[.,]\d\d)[A-Z*]$/, ''],
+  unitPriceTouchingLineTotal: [/(?<=[x×*@] ?\d{1,4}[.,]\d\d)(?=\d{1,4}[.,]\d\d$)/i, '  '],
 };
 
 export function repairAmountText(text: string): string {

@@ -3,8 +3,8 @@ import type { PricedLine } from '../ReceiptLine';
 import { MIN_SUBTOTAL_SHARE } from '../receiptSettings';
 
 /** Returns the labelled subtotal, or else an earlier sum that the total supersedes. */
-export function findSubtotal(lines: PricedLine[], totalLine?: PricedLine): number | null {
-  const total = totalLine?.price.amount ?? 0;
+export function findSubtotal(lines: PricedLine[], totalLine: PricedLine): number | null {
+  const total = totalLine.price.amount;
   const sumLines = lines.filter(
     ({ role, price }) => SUM_ROLES.includes(role) && price.amount >= MIN_SUBTOTAL_SHARE * total
   );
@@ -12,7 +12,7 @@ export function findSubtotal(lines: PricedLine[], totalLine?: PricedLine): numbe
     sumLines.find(({ role }) => role === 'subtotal') ??
     sumLines.find(
       ({ index, role, price }) =>
-        index < (totalLine?.index ?? 0) && role !== 'net' && !price.isBare && price.amount !== total
+        index < totalLine.index && role !== 'net' && !price.isBare && price.amount !== total
     );
   return subtotalLine?.price.amount ?? null;
 }

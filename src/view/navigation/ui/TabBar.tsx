@@ -1,17 +1,19 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TabButton } from './TabButton';
 import { TABS } from '../model/tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const setTabBarHeight = use(BottomTabBarHeightCallbackContext);
   const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-surface"
-      style={{ paddingBottom: insets.bottom }}>
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={({ nativeEvent }) => setTabBarHeight?.(nativeEvent.layout.height)}>
       {TABS.map((tab) => (
         <TabButton
           key={tab.routeName}

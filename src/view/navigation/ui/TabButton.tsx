@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TipTarget } from '~/feature/tips';
 import { Icon, PressableScale, Text } from '~/shared/ui';
 
 import type { Tab } from '../model/tabs';
+
+const TIP_CORNER_RADIUS = 10;
 
 interface TabButtonProps {
   tab: Tab;
@@ -19,11 +22,16 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNo
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-w-[56px] grow items-center gap-0.5 px-0.5 pb-1.5 pt-2">
-      <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
-      <Text variant="tab" color={color} numberOfLines={1}>
-        {t(tab.titleKey)}
-      </Text>
+      className="min-w-[56px] grow items-center px-0.5 py-[7px]">
+      <TipTarget
+        tipId={tab.routeName === 'scan' ? 'scan' : undefined}
+        cornerRadius={TIP_CORNER_RADIUS}
+        className="min-w-12 items-center gap-0.5">
+        <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
+        <Text variant="tab" color={color} numberOfLines={1}>
+          {t(tab.titleKey)}
+        </Text>
+      </TipTarget>
     </PressableScale>
   );
 }

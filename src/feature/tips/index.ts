@@ -1,0 +1,3 @@
+export { useAllowTips } from './model/useAllowTips';
+export { TipsHost } from './ui/TipsHost';
+export { TipTarget } from './ui/TipTarget';

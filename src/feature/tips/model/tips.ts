@@ -1,0 +1,3 @@
+export const TIP_IDS = ['amount', 'calculator', 'scan', 'addCurrency'] as const;
+
+export type TipId = (typeof TIP_IDS)[number];

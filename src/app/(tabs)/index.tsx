@@ -1,3 +1,2 @@
-export default function Scaffold(): null {
-  return null;
-}
+export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
+export { ConvertView as default } from '~/view/convert';

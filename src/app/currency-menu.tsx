@@ -1,0 +1,1 @@
+export { CurrencyMenuView as default } from '~/view/convert';

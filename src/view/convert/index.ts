@@ -1,0 +1,2 @@
+export { ConvertView } from './ui/ConvertView';
+export { CurrencyMenuView } from './ui/CurrencyMenuView';

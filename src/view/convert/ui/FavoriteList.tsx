@@ -1,0 +1,69 @@
+import { partition } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { useUpdateFavorites } from '~/entity/currency';
+import { TipTarget } from '~/feature/tips';
+import { playHaptic } from '~/shared/lib/playHaptic';
+import { RADII, TRANSITION } from '~/shared/theme';
+
+import { CurrencyRow } from './row/CurrencyRow';
+import { useFavoriteRows } from '../model/useFavoriteRows';
+import { useRowActions } from '../model/useRowActions';
+
+const ROW_GAP = 8;
+const DRAGGED_ROW_SCALE = 1.03;
+
+interface FavoriteListProps {
+  baseCode: string;
+  highlightedCode: string;
+  /** Lists the base row first, so that it shows above the keypad, and suspends reordering. */
+  isBasePinned: boolean;
+  scrollViewRef: AnimatedRef<KeyboardAwareScrollViewRef>;
+}
+
+/** Memoized, because a keystroke changes only the amounts inside its rows. */
+export const FavoriteList = memo(function FavoriteList({
+  baseCode,
+  highlightedCode,
+  isBasePinned,
+  scrollViewRef,
+}: FavoriteListProps): ReactNode {
+  const rows = useFavoriteRows(baseCode);
+  const actions = useRowActions(baseCode);
+  const updateFavorites = useUpdateFavorites();
+
+  return (
+    <Sortable.Grid
+      data={isBasePinned ? partition(rows, (row) => row.isBase).flat() : rows}
+      keyExtractor={(row) => row.code}
+      rowGap={ROW_GAP}
+      customHandle
+      overDrag="vertical"
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      activeItemScale={DRAGGED_ROW_SCALE}
+      activationAnimationDuration={TRANSITION.duration}
+      dropAnimationDuration={TRANSITION.duration}
+      scrollableRef={scrollViewRef}
+      onDragStart={playHaptic}
+      onOrderChange={playHaptic}
+      onDragEnd={({ data }) => updateFavorites(() => data.map((row) => row.code))}
+      renderItem={({ item: row, index }) => (
+        <TipTarget
+          tipId={index === 0 ? 'amount' : undefined}
+          cornerRadius={RADII.card}
+          scrollIntoView={() => scrollViewRef.current?.scrollTo({ y: 0, animated: false })}>
+          <CurrencyRow
+            row={row}
+            isHighlighted={row.code === highlightedCode}
+            isDraggable={!isBasePinned}
+            actions={actions}
+          />
+        </TipTarget>
+      )}
+    />
+  );
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityActionEvent } from 'react-native';
+
+import { getCurrencyName } from '@core/currency/currencyNames';
+import { Text } from '~/shared/ui';
+
+import { MENU_ITEMS, type MenuAction } from '../../model/currencyMenu';
+
+interface CurrencyLabelProps {
+  code: string;
+  isBase: boolean;
+  isHome: boolean;
+  onActivate(): void;
+  onMenuAction(action: MenuAction): void;
+}
+
+/**
+ * The code and the name. For a screen reader it is the row's button and has the menu's actions: an
+ * accessible row would hide its field and its badge.
+ */
+export function CurrencyLabel({
+  code,
+  isBase,
+  isHome,
+  onActivate,
+  onMenuAction,
+}: CurrencyLabelProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const name = getCurrencyName(code, i18n.language);
+  const menuActions = MENU_ITEMS.map((item) => ({ name: item.action, label: t(item.labelKey) }));
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const menuItem = MENU_ITEMS.find(({ action }) => action === nativeEvent.actionName);
+    if (menuItem) onMenuAction(menuItem.action);
+    else onActivate();
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-selected={isBase}
+      accessibilityActions={[{ name: 'activate', label: t('convert.editAmount') }, ...menuActions]}
+      onAccessibilityAction={handleAccessibilityAction}
+      className="min-w-11 flex-1">
+      <Text variant="body-strong" numberOfLines={1}>
+        {code}
+      </Text>
+      <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+        {isHome ? `${name} · ${t('convert.home')}` : name}
+      </Text>
+    </View>
+  );
+}

@@ -20,6 +20,7 @@
       html > body {
         max-width: 430px;
         margin: 0 auto !important;
+        padding: 0 !important;
         overflow: hidden;
         transform: translateZ(0);
       }
@@ -29,6 +30,21 @@
       * {
         scrollbar-width: none;
       }
+      /* The router's web modals get the geometry of a phone's: full screen, or as tall as the detent. */
+      :root {
+        --expo-router-modal-width: 100%;
+        --expo-router-modal-overlay-background: rgb(0 0 0 / 50%);
+      }
+      [data-vaul-drawer] {
+        bottom: 0 !important;
+        height: 100% !important;
+        padding-bottom: var(--snap-point-height, 0);
+      }
+      [data-presentation] {
+        height: 100% !important;
+        max-height: none !important;
+      }
+      [data-presentation] :focus,
       input:focus {
         outline: none;
       }

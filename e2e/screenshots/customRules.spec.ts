@@ -4,7 +4,14 @@ import { captureState } from '../support/captureState';
 import { openApp } from '../support/openApp';
 
 const convertInput = { currencyCode: 'JPY', amount: '4800' };
-const cardRule = { from: 'JPY', to: 'USD', name: 'Visa card', feePct: '2.5', flatFee: '110' };
+const cardRule = {
+  from: 'JPY',
+  to: 'USD',
+  name: 'Visa card',
+  feePct: '2.5',
+  flatFee: '110',
+  isFixedRateInverted: true,
+};
 const boothRule = {
   from: 'JPY',
   to: 'USD',

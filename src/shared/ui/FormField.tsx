@@ -4,8 +4,10 @@ import { Pressable, View, type TextInput as NativeTextInput } from 'react-native
 import { DecimalInput } from './DecimalInput';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useFittedText } from './useFittedText';
 import { useAnnouncement } from '../lib/useAnnouncement';
 
+const CARET_WIDTH = 2;
 const INPUT_COMPONENTS = { text: TextInput, decimal: DecimalInput };
 
 interface FormFieldProps extends Omit<TextInputProps, 'ref' | 'onFocus' | 'onBlur'> {
@@ -29,6 +31,10 @@ export function FormField({
 }: FormFieldProps): ReactNode {
   const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const { naturalWidth } = useFittedText(
+    inputProps.value || inputProps.placeholder || '',
+    'subheading'
+  );
   useAnnouncement(error);
 
   const Input = INPUT_COMPONENTS[type];
@@ -51,7 +57,12 @@ export function FormField({
               aria-label={label}
               variant="subheading"
               returnKeyType="done"
-              className="flex-1"
+              // A number is as wide as its text, so that its unit follows it directly.
+              style={
+                type === 'decimal'
+                  ? { width: naturalWidth + CARET_WIDTH, flexShrink: 1 }
+                  : { flex: 1 }
+              }
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               {...inputProps}

@@ -26,7 +26,7 @@ export function Sheet({ title, children }: SheetProps): ReactNode {
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom }}>
-      <View className="gap-2 px-4 pb-4 pt-5">
+      <View className="gap-2 rounded-t-sheet border-t border-border px-4 pb-4 pt-5">
         <View className="flex-row items-center gap-3 pb-1 pl-1">
           <Text role="heading" variant="heading" className="flex-1">
             {title}

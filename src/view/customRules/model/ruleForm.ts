@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { t } from 'i18next';
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { CurrencyPair } from '@core/currency/currencyPair';
@@ -20,7 +20,10 @@ export interface RuleFormValues extends CurrencyPair {
   isActive: boolean;
 }
 
-export function createRuleFormSchema(locale: string): z.ZodType<CustomRuleInput, RuleFormValues> {
+export function createRuleFormSchema(
+  locale: string,
+  t: TFunction
+): z.ZodType<CustomRuleInput, RuleFormValues> {
   const optionalDecimal = z
     .string()
     .refine(

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { CurrencyPair } from '@core/currency/currencyPair';
 import { assessFixedRate, type FixedRateAssessment } from '@core/money/assessFixedRate';
@@ -34,6 +35,7 @@ export function useRuleEditor(
   initialPair: CurrencyPair,
   storedRule: CustomRule | undefined
 ): RuleEditor {
+  const { t } = useTranslation();
   const locale = useLocale();
   const createBlankRule = useCreateBlankRule();
   const { saveRule } = useRuleActions();
@@ -41,7 +43,7 @@ export function useRuleEditor(
   const [id] = useState(() => storedRule?.id ?? createId());
   const [isSaved, setIsSaved] = useState(false);
 
-  const schema = useMemo(() => createRuleFormSchema(locale), [locale]);
+  const schema = useMemo(() => createRuleFormSchema(locale, t), [locale, t]);
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),

@@ -5,6 +5,8 @@ const ITEM_NUMBER_PATTERN = /^[A-Z]?\d{1,3}[a-z]? ?[.,)、](?!\d) ?/;
 const LEADER_PATTERN = /(?:[.·・…_．。] ?){2,}/g;
 const LEADING_MARKS_PATTERN = /^[^\p{L}\p{N}("“„«「（]+/u;
 const TRAILING_MARKS_PATTERN = /[^\p{L}\p{M}\p{N})"”“»」）%]+$/u;
+/** Raised allergen codes, which touch the last word. */
+const FOOTNOTE_PATTERN = /(?<=\p{Ll}{3})[A-Z\d][A-Z\d,]{0,6}$/u;
 const MISREAD_SHARP_S_PATTERN = /(?<=[a-z])B\b/g;
 /** Tesseract writes this Thai vowel as its two parts. */
 const DECOMPOSED_SARA_AM_PATTERN = /\u0e4d\u0e32/g;
@@ -19,6 +21,7 @@ export function cleanLabel(text: string): string {
     .replace(LEADING_MARKS_PATTERN, '')
     .replace(ITEM_NUMBER_PATTERN, '')
     .replace(TRAILING_MARKS_PATTERN, '')
+    .replace(FOOTNOTE_PATTERN, '')
     .replace(UNSPACED_GAP_PATTERN, '')
     .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replaceAll(' ', ''));
 }

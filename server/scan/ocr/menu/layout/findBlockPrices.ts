@@ -4,11 +4,14 @@ import { MIN_PRICE_CONFIDENCE } from './layoutSettings';
 import { sliceBox } from './sliceBox';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
 
-const MISREAD_SYMBOL = String.raw`[^\d)）]{0,4}`;
+const MISREAD_SYMBOL = String.raw`\p{sc=Han}?[^\d)）\p{sc=Han}]{0,4}`;
 const SERVING_UNIT = String.raw`[/／].{1,10}`;
 const NOTE = String.raw`[(（].{0,12}`;
 /** What can stand between a price and the next price or the end of the line. */
-export const PRICE_SUFFIX_PATTERN = new RegExp(`^${MISREAD_SYMBOL} ?(?:${SERVING_UNIT}|${NOTE})?$`);
+export const PRICE_SUFFIX_PATTERN = new RegExp(
+  `^${MISREAD_SYMBOL} ?(?:${SERVING_UNIT}|${NOTE})?$`,
+  'u'
+);
 export const WORD_PATTERN = /\p{L}{2}/u;
 
 /** Returns the numbers of `block` that have a currency symbol or end its line. */

@@ -2,7 +2,13 @@ import { collectParagraph } from './collectParagraph';
 import { groupIntoColumns } from './groupIntoColumns';
 import { groupSizes, type PriceGroup } from './groupSizes';
 import { isDescription } from './isDescription';
-import { MAX_PRICE_GAP, MIN_NAME_COLUMN_SHARE, MIN_TITLE_SCALE } from './layoutSettings';
+import {
+  MAX_PRICE_GAP,
+  MIN_LAYOUT_ROW_COUNT,
+  MIN_LAYOUT_SHARE,
+  MIN_LEGIBLE_CONFIDENCE,
+  MIN_TITLE_SCALE,
+} from './layoutSettings';
 import { pairColumn } from './pairColumn';
 import { type Boxed, findLeftNeighbor, findRightNeighbor, findUpperNeighbor } from '../boxGeometry';
 import type { MenuLine, MenuPrice } from '../MenuEntry';
@@ -33,19 +39,43 @@ export function findDishes(prices: MenuPrice[], lines: MenuLine[]): Dish[] {
   const findLeft = (origin: Boxed): MenuLine | undefined =>
     keepUnpaired(findLeftNeighbor(origin, cells));
 
-  // In a table, ingredients or a second language stand between the names and the prices.
-  const rowsWithLeftLine = rows.filter(({ line }) => line && findLeft(line));
-  const hasNameColumn = rowsWithLeftLine.length > MIN_NAME_COLUMN_SHARE * rows.length;
+  const findLargerTitle = (line: MenuLine): MenuLine | undefined =>
+    collectParagraph(line, findAbove).find(
+      (upper) =>
+        upper.glyphHeight > line.glyphHeight &&
+        upper.confidence >= MIN_LEGIBLE_CONFIDENCE &&
+        !isDescription(upper)
+    );
 
-  function findName(group: PriceGroup, line?: MenuLine): MenuLine | undefined {
+  // On some menus each price follows the ingredients or a second language rather than the name.
+  const minRowCount = Math.max(MIN_LAYOUT_SHARE * rows.length, MIN_LAYOUT_ROW_COUNT);
+  const findUsualName = [findLeft, findLargerTitle].find(
+    (findLine) => rows.filter(({ line }) => line && findLine(line)).length >= minRowCount
+  );
+
+  function findName(group: Boxed, line?: MenuLine): MenuLine | undefined {
     if (!line) {
       const paragraph = collectParagraph(group, findAbove, MAX_PRICE_GAP);
       return (
         findTitle(paragraph) ?? paragraph.at(-1) ?? keepUnpaired(findRightNeighbor(group, cells))
       );
     }
-    if (hasNameColumn) return findLeft(line) ?? line;
-    return isDescription(line) ? (findTitle(collectParagraph(line, findAbove)) ?? line) : line;
+    const title = isDescription(line) ? findTitle(collectParagraph(line, findAbove)) : undefined;
+    return findUsualName?.(line) ?? title ?? line;
   }
-  return rows.map(({ group, line }) => ({ ...group, name: findName(group, line) }));
+
+  const dishes = rows.flatMap(({ group, line }): Dish[] => {
+    const name = findName(group, line);
+    // Prices side by side below different names belong to adjacent cards, not to sizes.
+    const cards = line
+      ? []
+      : group.prices.map((price) => ({
+          prices: [price],
+          box: price.box,
+          name: findName(price) ?? name,
+        }));
+    return cards.some((card) => card.name !== name) ? cards : [{ ...group, name }];
+  });
+  const columns = groupIntoColumns(dishes.map((dish) => ({ dish, box: (dish.name ?? dish).box })));
+  return columns.flat().map(({ dish }) => dish);
 }

@@ -1,6 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 
-import { getRight, mergeBoxes } from '@core/price/boxes';
+import { getHeightRatio, getRight, mergeBoxes } from '@core/price/boxes';
 
 import { PRICE_SUFFIX_PATTERN, WORD_PATTERN } from './findBlockPrices';
 import { isCaption } from './isCaption';
@@ -10,6 +10,7 @@ import {
   MAX_WORD_GAP,
   MIN_ITEM_NUMBER_COUNT,
   MIN_PRICE_CONFIDENCE,
+  MIN_WORD_HEIGHT_RATIO,
 } from './layoutSettings';
 import { findLeftNeighbor, getHorizontalGap } from '../boxGeometry';
 import { joinCells } from '../joinCells';
@@ -52,7 +53,10 @@ function isIcon(line: MenuLine): boolean {
 
 function isSameLine(left: MenuLine, right: MenuLine): boolean {
   const maxGap = isLetter(left) && isLetter(right) ? MAX_LETTER_GAP : MAX_WORD_GAP;
-  return getHorizontalGap(left, right) < maxGap * Math.min(left.box.height, right.box.height);
+  return (
+    getHeightRatio(left.box, right.box) >= MIN_WORD_HEIGHT_RATIO &&
+    getHorizontalGap(left, right) < maxGap * Math.min(left.box.height, right.box.height)
+  );
 }
 
 function joinFragments(fragments: MenuLine[]): MenuLine {

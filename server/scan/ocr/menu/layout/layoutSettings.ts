@@ -7,12 +7,14 @@ export const MAX_USUAL_PRICE_RATIO = 60;
 /** The same for another notation, where a lost decimal mark is the likelier cause. */
 export const MAX_UNUSUAL_PRICE_RATIO = 15;
 export const MIN_PRICE_COUNT_FOR_MEDIAN = 4;
+export const MIN_TRAILING_NUMBER_SHARE = 0.3;
 
 /** The widest gap between the words or the spaced letters of one line. */
 export const MAX_WORD_GAP = 1;
 export const MAX_LETTER_GAP = 5;
 /** In glyph heights. A narrower block holds one character. */
 export const MAX_LETTER_WIDTH = 1.8;
+export const MIN_WORD_HEIGHT_RATIO = 0.55;
 export const MIN_ITEM_NUMBER_COUNT = 3;
 
 /** Perspective and careless typesetting move a price up to this far from the row of its name. */
@@ -21,8 +23,9 @@ export const MAX_ROW_OFFSET = 1;
 export const DESCRIPTION_COST = 0.4;
 export const UNPAIRED_COST = 1.5;
 export const MAX_SIZE_GAP = 7;
-/** The names have their own column when more than this share of the rows has a second line. */
-export const MIN_NAME_COLUMN_SHARE = 0.8;
+/** An arrangement that at least this share of the rows has is the layout of the menu. */
+export const MIN_LAYOUT_SHARE = 0.8;
+export const MIN_LAYOUT_ROW_COUNT = 3;
 
 /** The widest gap between two lines of one dish. */
 export const MAX_LINE_GAP = 1.3;

@@ -10,6 +10,9 @@ const KANJI_PRICE_PATTERN = new RegExp(
 const TOUCHING_PRICES_PATTERN = /(?<=^\d{1,3}([.,])\d\d)(?=\d{1,3}\1\d\d$)/;
 const MISREAD_GROUP_SEPARATOR_PATTERN = /(?<=\d):(?=\d{3})/g;
 const MISREAD_EURO_PATTERN = /^[CEe](?=\d+$)|(?<=^\d+)[CEe]$/;
+const MISREAD_DECIMAL_EURO_PATTERN = /(?<=^\d{1,3})[CEe](?=\d\d$)/;
+const OMITTED_YEN_PATTERN = /(?<=税\D{0,2}[\d,]+)(?=[)）])/;
+const OMITTED_SPACE_PATTERN = /(?<=[a-z]{3})(?=\d{1,5}$)/i;
 const MISREAD_BAHT_PATTERN = /(?<=\d\d) ?u[in1]{1,3}$/;
 
 /** Corrects what the first pass makes of the characters of prices that its alphabet lacks. */
@@ -24,5 +27,8 @@ export function repairPriceText(text: string): string {
     .replace(TOUCHING_PRICES_PATTERN, '/')
     .replace(MISREAD_GROUP_SEPARATOR_PATTERN, '.')
     .replace(MISREAD_EURO_PATTERN, '')
+    .replace(MISREAD_DECIMAL_EURO_PATTERN, ',')
+    .replace(OMITTED_YEN_PATTERN, '円')
+    .replace(OMITTED_SPACE_PATTERN, ' ')
     .replace(MISREAD_BAHT_PATTERN, '');
 }

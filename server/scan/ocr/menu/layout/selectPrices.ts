@@ -6,32 +6,13 @@ import {
   MAX_USUAL_PRICE_RATIO,
   MIN_PRICE_COUNT_FOR_MEDIAN,
 } from './layoutSettings';
+import { isBareInteger, removeNameNumbers } from './removeNameNumbers';
 import { getMedian } from '../../statistics';
-import { findLeftNeighbor, findRightNeighbor, getHorizontalGap } from '../boxGeometry';
+import { findLeftNeighbor, getHorizontalGap } from '../boxGeometry';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
-
-function isBareInteger({ block, start, end }: MenuPrice): boolean {
-  return /^-?\d+$/.test(block.text.slice(start, end));
-}
 
 function getStyle(price: MenuPrice): string {
   return [isBareInteger(price), price.hasFraction, price.isInline].join();
-}
-
-/** An item number precedes a name; a volume or a vintage ends a name that has its own price. */
-function isPartOfName(price: MenuPrice, candidates: MenuPrice[], blocks: MenuBlock[]): boolean {
-  const isPriceBlock = (block: MenuBlock): boolean =>
-    candidates.some((candidate) => candidate.block === block && !candidate.isInline);
-  const left = findLeftNeighbor(price.block, blocks);
-  const right = findRightNeighbor(price.block, blocks);
-  if (!right) return false;
-  const isBracketed = /^[)）]/.test(price.block.text.slice(price.end));
-  if (price.isInline)
-    return isPriceBlock(right) && (isBracketed || price.currencyCodes.length === 0);
-  if (!isBareInteger(price) || isPriceBlock(right)) return false;
-  return (
-    !left || (isPriceBlock(left) && getHorizontalGap(price, right) < getHorizontalGap(price, left))
-  );
 }
 
 /** Rejects house numbers, page numbers and the surcharges inside descriptions. */
@@ -56,7 +37,7 @@ function fitsMagnitude(price: MenuPrice, usualPrices: MenuPrice[]): boolean {
 
 /** Keeps the `candidates` that agree with how this menu prints most of its prices. */
 export function selectPrices(candidates: MenuPrice[], blocks: MenuBlock[]): MenuPrice[] {
-  const prices = candidates.filter((price) => !isPartOfName(price, candidates, blocks));
+  const prices = removeNameNumbers(candidates, blocks);
   const usualPrices =
     maxBy(Object.values(groupBy(prices, getStyle)), (group) => group.length) ?? [];
   return prices.filter(

@@ -35,6 +35,21 @@ function scoreReadings(readings: RecognizedText[], { language }: Reader): number
   return getMean(readings.map((reading) => scoreReading(reading, language)));
 }
 
+/** Han names decide, even where a longer English name follows each. */
+function scoreFirstPass(
+  names: MenuLine[],
+  clues: LanguageClues
+): { reader: Reader; score: number }[] {
+  const hanReader = clues.hasYenKanji ? JAPANESE_READER : CHINESE_READER;
+  const hanNames = names.map((name) => ({ ...name, text: name.text.replace(/\P{sc=Han}/gu, '') }));
+  const hanCandidate = { reader: hanReader, score: scoreReadings(hanNames, hanReader) };
+  if (hanCandidate.score >= MIN_FINAL_LANGUAGE_SCORE) return [hanCandidate];
+  return [
+    ...LATIN_READERS.map((reader) => ({ reader, score: scoreReadings(names, reader) })),
+    hanCandidate,
+  ];
+}
+
 /** Each trial loads a model, so the likely readers come first, and legible names need no others. */
 function listTrialReaders(
   names: MenuLine[],
@@ -54,11 +69,7 @@ export async function chooseReader(
   clues: LanguageClues,
   readLine: LineReader
 ): Promise<Reader | undefined> {
-  const firstPassReaders = [...LATIN_READERS, clues.hasYenKanji ? JAPANESE_READER : CHINESE_READER];
-  const candidates = firstPassReaders.map((reader) => ({
-    reader,
-    score: scoreReadings(names, reader),
-  }));
+  const candidates = scoreFirstPass(names, clues);
   for (const reader of listTrialReaders(names, clues)) {
     const score = scoreReadings(await tryScript(names, reader, readLine), reader);
     if (score >= MIN_FINAL_LANGUAGE_SCORE) return reader;

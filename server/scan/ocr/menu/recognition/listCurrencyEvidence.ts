@@ -1,23 +1,28 @@
 import { containsCenter } from '@core/price/boxes';
 import type { TextBlock } from '@core/price/textBlock';
 
+import type { MenuEntry, MenuPrice } from '../MenuEntry';
 import type { MenuText } from './readMenuText';
-import type { MenuEntry } from '../MenuEntry';
 
-/** Returns the text of the page with the lines that the second pass read in place of the first's. */
+function formatPrice(
+  { block, start, end, isInline }: MenuPrice,
+  { priceSymbol, sourceLanguage }: MenuText
+): string {
+  if (priceSymbol) return priceSymbol + block.text.slice(start, end);
+  const text = block.text.slice(isInline ? start : 0);
+  // repairPriceText infers 円 from a lookalike, which only Japanese names confirm.
+  return sourceLanguage === 'ja' ? text : text.replaceAll('円', '');
+}
+
+/** Returns the text of the page, where each line that the second pass read replaces its block. */
 export function listCurrencyEvidence(
   blocks: TextBlock[],
   entries: MenuEntry[],
-  { labels, priceSymbol = '' }: MenuText
+  menuText: MenuText
 ): TextBlock[] {
   const rereadBlocks = [
-    ...Array.from(labels, ([{ cropBox }, text]) => ({ text, box: cropBox })),
-    ...entries.map(({ price: { block, start, end, isInline } }) => ({
-      text: priceSymbol
-        ? priceSymbol + block.text.slice(start, end)
-        : block.text.slice(isInline ? start : 0),
-      box: block.box,
-    })),
+    ...Array.from(menuText.labels, ([{ cropBox }, text]) => ({ text, box: cropBox })),
+    ...entries.map(({ price }) => ({ text: formatPrice(price, menuText), box: price.block.box })),
   ];
   const isReread = (block: TextBlock): boolean =>
     rereadBlocks.some(({ box }) => containsCenter(box, block.box));

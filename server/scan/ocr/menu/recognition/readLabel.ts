@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import type { LineReader } from './createLineReader';
+import { estimateCompleteness, isFirstReadingFinal } from './judgeFirstReading';
 import { LATIN_READERS, type Reader } from './readers';
 import { readName } from './readName';
 import {
@@ -13,7 +14,6 @@ import {
 import { scoreReading } from './scoreReading';
 import type { RecognizedText } from '../../OcrPage';
 import { cleanLabel } from '../cleanLabel';
-import { MIN_LEGIBLE_CONFIDENCE } from '../layout/layoutSettings';
 import type { MenuLine } from '../MenuEntry';
 
 /** The models of the other scripts are confident of wrong readings too, so the glossary decides. */
@@ -29,21 +29,10 @@ async function listSecondReadings(
 ): Promise<RecognizedText[]> {
   const readings: RecognizedText[] = [];
   for (const rendering of RENDERINGS) {
-    if (!reader.model || readings.some((reading) => isFinal(reading, reader))) break;
+    if (readings.some((reading) => isFinal(reading, reader))) break;
     readings.push(await readName(line, reader.model, readLine, rendering));
   }
   return readings.filter((reading) => reading.text !== '');
-}
-
-/** The first pass is the better reader of kanji, but it omits kana: 醤油ラーメン is not 醤油. */
-function isFirstReadingUsable(
-  text: string,
-  secondReadings: RecognizedText[],
-  { language }: Reader
-): boolean {
-  if (language === 'ja')
-    return secondReadings.some((reading) => reading.text.length <= text.length);
-  return language !== 'ko' && language !== 'th';
 }
 
 /** Returns the most plausible text of `line` from both passes, or '' when it is illegible. */
@@ -53,15 +42,24 @@ export async function readLabel(
   readLine: LineReader
 ): Promise<string> {
   const text = cleanLabel(line.text);
-  if (!reader)
-    return line.confidence >= MIN_LEGIBLE_CONFIDENCE && /^\P{sc=Han}+$/u.test(text) ? text : '';
+  if (isFirstReadingFinal(line, reader)) return text;
+  if (!reader) return '';
 
   const readings = await listSecondReadings(line, reader, readLine);
-  if (isFirstReadingUsable(text, readings, reader)) {
-    const factor = readings.length > 0 ? FIRST_PASS_CONFIDENCE_FACTOR : 1;
-    readings.push({ text, confidence: factor * line.confidence });
-  }
-  const getScore = (reading: RecognizedText): number => scoreReading(reading, reader.language);
-  const best = maxBy(readings, getScore);
-  return best && getScore(best) >= MIN_LEGIBLE_SCORE ? best.text : '';
+  const finalReading = readings.find((reading) => isFinal(reading, reader));
+  if (finalReading) return finalReading.text;
+
+  const firstScore = scoreReading(
+    { text, confidence: FIRST_PASS_CONFIDENCE_FACTOR * line.confidence },
+    reader.language
+  );
+  const candidates = [
+    ...readings.map((reading) => ({
+      text: reading.text,
+      score: scoreReading(reading, reader.language),
+    })),
+    { text, score: firstScore * estimateCompleteness(text, readings, reader) ** 2 },
+  ];
+  const best = maxBy(candidates, ({ score }) => score);
+  return best && best.score >= MIN_LEGIBLE_SCORE ? best.text : '';
 }

@@ -3,11 +3,11 @@ import type { SourceLanguage } from '../../../glossary/sourceLanguages';
 /** How the names of a menu in one language are read. */
 export interface Reader {
   language: SourceLanguage;
-  /** The Tesseract model. The first pass reads Chinese better than Tesseract does. */
-  model?: string;
+  /** The Tesseract model. */
+  model: string;
 }
 
-export interface ScriptReader extends Required<Reader> {
+export interface ScriptReader extends Reader {
   currencyCode: string;
   scriptPattern: RegExp;
 }
@@ -23,8 +23,9 @@ export const LATIN_READERS: Reader[] = [
   { language: 'vi', model: 'vie' },
   { language: 'id', model: 'eng' },
 ];
-export const CHINESE_READER: Reader = { language: 'zh' };
-export const JAPANESE_READER: Required<Reader> = { language: 'ja', model: 'jpn' };
+/** The first pass reads simplified Chinese better than Tesseract does. */
+export const CHINESE_READER: Reader = { language: 'zh', model: 'chi_tra' };
+export const JAPANESE_READER: Reader = { language: 'ja', model: 'jpn' };
 
 const KANA_PATTERN = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 

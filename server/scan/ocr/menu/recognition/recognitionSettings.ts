@@ -24,7 +24,11 @@ export const COVERAGE_WEIGHT = 0.7;
 export const MIN_FINAL_LATIN_CONFIDENCE = 0.8;
 export const MIN_FINAL_READING_SCORE = 0.94;
 /** The first pass drops accents and spaces, so the second pass wins when it is about as confident. */
-export const FIRST_PASS_CONFIDENCE_FACTOR = 0.65;
+export const FIRST_PASS_CONFIDENCE_FACTOR = 0.7;
+/** A less confident first reading is not shown without a second one. */
+export const MIN_UNCHECKED_CONFIDENCE = 0.85;
+/** In glyph heights. */
+export const MAX_HAN_ADVANCE = 1.15;
 /** A name with a lower score is returned as an empty label. */
 export const MIN_LEGIBLE_SCORE = 0.18;
 
@@ -35,10 +39,6 @@ export const LANGUAGE_SAMPLE_COUNT = 5;
 export const MIN_SCRIPT_SHARE = 0.4;
 export const MIN_LANGUAGE_SCORE = 0.42;
 export const MIN_FINAL_LANGUAGE_SCORE = 0.6;
-
-/** Tags and receipts have no glossary, so their script is judged by confidence alone. */
-export const MIN_SCRIPT_CONFIDENCE = 0.8;
-export const MIN_ILLEGIBLE_SHARE = 0.2;
 
 export const SYMBOL_SAMPLE_COUNT = 4;
 export const MIN_SYMBOL_SHARE = 0.5;

@@ -3,10 +3,15 @@ import { identity, partition, sumBy } from 'es-toolkit';
 import type { BoundingBox } from '@core/api/scan';
 
 import { rotateBox, rotatePage, unrotateBox } from './rotatePage';
-import { MIN_COLUMN_ELONGATION, MIN_STACK_ELONGATION } from './segmentationSettings';
+import {
+  MAX_LINE_HEIGHT,
+  MIN_COLUMN_ELONGATION,
+  MIN_STACK_ELONGATION,
+} from './segmentationSettings';
 import { splitBlock } from './splitBlock';
 import { splitStack } from './splitStack';
 import type { OcrBlock } from '../../OcrPage';
+import { MIN_LEGIBLE_CONFIDENCE } from '../layout/layoutSettings';
 import type { MenuBlock, MenuPage } from '../MenuEntry';
 
 interface SegmentedPage extends MenuPage {
@@ -15,13 +20,18 @@ interface SegmentedPage extends MenuPage {
   mapToOriginal(box: BoundingBox): BoundingBox;
 }
 
+/** The detector also returns patches of pictures and of paragraphs, which hold no single line. */
+function isTexture({ box, glyphHeight, confidence }: MenuBlock): boolean {
+  return confidence < MIN_LEGIBLE_CONFIDENCE && box.height > MAX_LINE_HEIGHT * glyphHeight;
+}
+
 async function splitBlocks(page: MenuPage): Promise<MenuBlock[]> {
   const cells: MenuBlock[] = [];
   for (const block of page.blocks) {
     const isStack = block.box.height > MIN_STACK_ELONGATION * block.box.width;
     cells.push(...(await (isStack ? splitStack(page, block) : splitBlock(page, block))));
   }
-  return cells;
+  return cells.filter((cell) => !isTexture(cell));
 }
 
 const getArea = (blocks: OcrBlock[]): number => sumBy(blocks, ({ box }) => box.width * box.height);

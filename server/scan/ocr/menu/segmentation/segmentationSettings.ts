@@ -8,7 +8,8 @@ export const MAX_DASH_WIDTH = 1.3;
 export const MIN_CELL_GAP = 0.85;
 /** A space inside a price in a monospaced font, between the padded boxes of its two sides. */
 export const MAX_SPACE_WIDTH = 0.9;
-export const MAX_SMALL_DIGIT_HEIGHT = 0.85;
+export const MAX_SMALL_DIGIT_HEIGHT = 0.75;
+export const MAX_LINE_HEIGHT = 4;
 export const SEGMENT_PADDING = 0.2;
 
 /** A crop with less difference between its dark and light grey levels is blank. */

@@ -26,7 +26,13 @@ export function translateText(text: string, { source, target }: LanguagePair): T
 function translateDescription(details: MenuLine[], languages: LanguagePair): string | undefined {
   if (details.length === 0 || details.some((line) => line.confidence < MIN_DESCRIPTION_CONFIDENCE))
     return undefined;
-  const translation = translateText(details.map((line) => line.text).join(' '), languages);
+  const translation = translateText(
+    details
+      .map((line) => line.text.trim())
+      .join(' ')
+      .replace(/[,，](?=\p{L})/gu, ', '),
+    languages
+  );
   return translation?.isPartial ? undefined : translation?.name;
 }
 

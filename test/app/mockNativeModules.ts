@@ -26,3 +26,5 @@ jest.mock('expo-localization', () => {
   ];
   return { getLocales: () => locales, useLocales: () => locales };
 });
+
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera').fakeCameraModule);

@@ -3,6 +3,7 @@ import { act, configure } from '@testing-library/react-native';
 
 import { initializeI18n } from '~/shared/i18n';
 
+import { resetFakeCamera } from './fakeCamera';
 import { mockServer } from './mockServer';
 
 configure({ asyncUtilTimeout: 10_000 });
@@ -18,6 +19,7 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
+  resetFakeCamera();
 });
 
 afterEach(() => {

@@ -1,0 +1,2 @@
+export { useCameraPermission } from './model/useCameraPermission';
+export { CameraDeniedMessage } from './ui/CameraDeniedMessage';

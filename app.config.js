@@ -1,10 +1,13 @@
-// Lets this file load the TypeScript palette.
+// Lets this file load TypeScript modules.
 require('tsx/cjs');
 
 const path = require('node:path');
 
-const { APP_LANGUAGES } = require('./core/languages.ts');
+const { APP_SCHEME } = require('./core/widget/widgetUrls.ts');
 const { version } = require('./package.json');
+const createWidgetPlugins = require('./scripts/appConfig/createWidgetPlugins');
+const getWidgetStrings = require('./scripts/appConfig/getWidgetStrings');
+const mapNativeLocales = require('./scripts/appConfig/mapNativeLocales');
 const { PALETTE } = require('./src/shared/theme/palette.ts');
 
 const APPLICATION_ID = 'app.pennyglass';
@@ -20,16 +23,14 @@ const fontDefinitions = Object.entries(FONT_FACES).map(([weight, face]) => ({
   weight: Number(weight),
 }));
 
-const locales = Object.fromEntries(
-  APP_LANGUAGES.map((language) => {
-    const permissions = require(`./src/shared/i18n/locales/${language}/permissions.json`);
-    const ios = {
-      NSCameraUsageDescription: permissions.camera,
-      NSPhotoLibraryUsageDescription: permissions.photos,
-    };
-    return [language === 'zh' ? 'zh-Hans' : language, { ios }];
-  })
-);
+const locales = mapNativeLocales((language) => {
+  const permissions = require(`./src/shared/i18n/locales/${language}/permissions.json`);
+  const ios = {
+    NSCameraUsageDescription: permissions.camera,
+    NSPhotoLibraryUsageDescription: permissions.photos,
+  };
+  return { ios, android: getWidgetStrings(language) };
+});
 
 const {
   NSCameraUsageDescription: cameraPermission,
@@ -40,7 +41,7 @@ const {
 module.exports = {
   name: 'Pennyglass',
   slug: 'pennyglass',
-  scheme: 'pennyglass',
+  scheme: APP_SCHEME,
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -62,6 +63,7 @@ module.exports = {
     'expo-router',
     'expo-sqlite',
     'expo-background-task',
+    ...createWidgetPlugins(APPLICATION_ID),
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     [
       'expo-camera',

@@ -7,6 +7,7 @@ import { initializeApp } from '~/initializeApp';
 import { createDeviceServices } from '~/platform/createDeviceServices';
 import { monitorDeviceState } from '~/platform/monitorDeviceState';
 import { noVendorBilling } from '~/platform/noVendorBilling';
+import { registerBackgroundHandlers } from '~/platform/registerBackgroundHandlers';
 import { createApiClient } from '~/shared/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -23,4 +24,5 @@ const getServices = createServicesGetter(() =>
 );
 
 monitorDeviceState(apiClient);
+registerBackgroundHandlers(getServices);
 registerRootComponent(() => createElement(AppRoot, { getServices }));

@@ -8,6 +8,7 @@ import { createServicesGetter } from '~/createServicesGetter';
 import { initializeApp } from '~/initializeApp';
 import { createDeviceServices } from '~/platform/createDeviceServices';
 import { monitorDeviceState } from '~/platform/monitorDeviceState';
+import { registerBackgroundHandlers } from '~/platform/registerBackgroundHandlers';
 
 import { applySeedData } from './applySeedData';
 import { createBrowserServices } from './browser/createBrowserServices';
@@ -37,6 +38,7 @@ const getServices = createServicesGetter(async () => {
 });
 
 monitorDeviceState(apiClient);
+if (!isBrowser) registerBackgroundHandlers(getServices);
 registerRootComponent(() => (
   <DevFrame getServices={getServices}>
     <AppRoot getServices={getServices} />

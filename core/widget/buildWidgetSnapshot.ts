@@ -1,6 +1,6 @@
 import { buildCheatSheet } from './buildCheatSheet';
 import { buildConversion } from './buildConversion';
-import { summarizeHistory, type DatedRate } from './summarizeHistory';
+import { summarizeHistory } from './summarizeHistory';
 import { WIDGET_SNAPSHOT_VERSION, type WidgetPair, type WidgetSnapshot } from './widgetSnapshot';
 import type { RatesResponse } from '../api/rates';
 import { swapPair, type CurrencyPair } from '../currency/currencyPair';
@@ -9,13 +9,14 @@ import { getApplicableRules, type CustomRule } from '../money/customRule';
 import { formatRate } from '../money/formatRate';
 import { getNumberFormat } from '../money/getNumberFormat';
 import type { Quote } from '../money/quote';
+import type { DatedRate } from '../rate/dailyRate';
 
 interface PairHistory extends CurrencyPair {
   /** The last 30 days, oldest first. */
   history: DatedRate[];
 }
 
-export interface WidgetSnapshotInput extends Pick<
+interface WidgetSnapshotInput extends Pick<
   WidgetSnapshot,
   'locale' | 'update' | 'texts' | 'watchTexts'
 > {

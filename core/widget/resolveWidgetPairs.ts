@@ -1,9 +1,7 @@
+import { MAX_WIDGET_PAIR_COUNT } from './widgetCatalog';
 import { parsePairCode, type CurrencyPair } from '../currency/currencyPair';
 import { orientRate } from '../money/formatRate';
 import { getMarketRate, type BaseRates } from '../money/getMarketRate';
-
-/** The rows of the large Watchlist. */
-export const MAX_WIDGET_PAIR_COUNT = 8;
 
 interface PairSettings {
   widgetPairs: string[] | null;

@@ -71,6 +71,7 @@ const textsSchema = z.object({
   unlock: z.string(),
   openApp: z.string(),
   noRates: z.string(),
+  noChart: z.string(),
   chartPeriod: z.string(),
   min: z.string(),
   max: z.string(),

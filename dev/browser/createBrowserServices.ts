@@ -29,6 +29,8 @@ export async function createBrowserServices(apiClient: AxiosInstance): Promise<D
     photoStore,
     ocrEngine: createBrowserOcrEngine(apiClient),
     shareCsvFile: downloadCsvFile,
+    publishWidgetSnapshot: async (snapshot) =>
+      localStorage.setItem('widgetSnapshot', JSON.stringify(snapshot)),
     openSystemSettings: async () =>
       showToast({ message: 'Allow the camera in the site settings of your browser.' }),
   };

@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import type { DeviceServices } from '~/shared/services';
 
 import { createDevicePhotoStore } from './createDevicePhotoStore';
+import { publishWidgetSnapshot } from './homeWidget/publishWidgetSnapshot';
 import { mlKitOcrEngine } from './mlKitOcrEngine';
 import { openDeviceDatabase } from './openDeviceDatabase';
 import { shareCsvFile } from './shareCsvFile';
@@ -14,5 +15,6 @@ export function createDeviceServices(): DeviceServices {
     photoStore: createDevicePhotoStore(),
     shareCsvFile,
     openSystemSettings: openSettings,
+    publishWidgetSnapshot,
   };
 }

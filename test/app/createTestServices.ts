@@ -54,6 +54,7 @@ export async function createTestServices({
     photoStore: createFakePhotoStore(),
     shareCsvFile: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
+    publishWidgetSnapshot: jest.fn(async () => {}),
   });
   applySeedData(services, {
     rates: createRatesResponse(),

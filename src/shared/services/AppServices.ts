@@ -2,6 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
+
 import type { AppDatabase } from '../database';
 import type { Billing } from './Billing';
 import type { OcrEngine } from './OcrEngine';
@@ -18,6 +20,8 @@ export interface DeviceServices {
   photoStore: PhotoStore;
   shareCsvFile(fileName: string, content: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Stores `snapshot` and shows it in the widgets and on the watch. */
+  publishWidgetSnapshot(snapshot: WidgetSnapshot): Promise<void>;
 }
 
 /** Everything that has a stand-in. An entry point builds it and hands it to `AppRoot`. */

@@ -1,11 +1,13 @@
 import { useEntitlementSync } from '~/entity/entitlement';
 import { useOfflineSync } from '~/feature/offlineMode';
 import { useRateRefresh } from '~/feature/rateRefresh';
+import { useWidgetSnapshotSync } from '~/feature/widgetSnapshot';
 
 /** Keeps the stored data current on every screen. A leaf, so that its updates re-render nothing. */
 export function DataSync(): null {
   useRateRefresh();
   useEntitlementSync();
   useOfflineSync();
+  useWidgetSnapshotSync();
   return null;
 }

@@ -1,0 +1,11 @@
+const { WIDGET_KINDS } = require('../../core/widget/widgetCatalog.ts');
+
+/** Returns the texts that the system's widget picker shows, by Android resource name. */
+module.exports = function getWidgetStrings(language) {
+  const texts = require(`../../src/shared/i18n/locales/${language}/widgets.json`);
+  const entries = WIDGET_KINDS.flatMap((kind) => [
+    [`${kind}WidgetName`, texts.names[kind]],
+    [`${kind}WidgetDescription`, texts.descriptions[kind]],
+  ]);
+  return { ...Object.fromEntries(entries), widgetPairSetting: texts.pairSetting };
+};

@@ -1,0 +1,56 @@
+const {
+  AndroidConfig,
+  IOSConfig,
+  withStringsXml,
+  withXcodeProject,
+} = require('expo/config-plugins');
+const { writeFileSync } = require('node:fs');
+const path = require('node:path');
+
+const getWidgetStrings = require('./getWidgetStrings');
+const mapNativeLocales = require('./mapNativeLocales');
+
+const TARGET_NAME = 'ExpoWidgetsTarget';
+const CATALOG_FILE_NAME = 'Localizable.xcstrings';
+
+/** The generated Swift code holds the English texts, which SwiftUI uses as the keys. */
+function createStringCatalog() {
+  const entries = Object.entries(getWidgetStrings('en')).map(([name, englishText]) => {
+    const localizations = mapNativeLocales((language) => ({
+      stringUnit: { state: 'translated', value: getWidgetStrings(language)[name] },
+    }));
+    return [englishText, { extractionState: 'manual', localizations }];
+  });
+  return { sourceLanguage: 'en', strings: Object.fromEntries(entries), version: '1.0' };
+}
+
+function addIosStrings(config) {
+  const { modResults: project, modRequest } = config;
+  const catalogPath = path.join(modRequest.platformProjectRoot, TARGET_NAME, CATALOG_FILE_NAME);
+  writeFileSync(catalogPath, JSON.stringify(createStringCatalog(), null, 2));
+
+  const targetUuid = project.findTargetKey(TARGET_NAME);
+  project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+  IOSConfig.XcodeUtils.addResourceFileToGroup({
+    project,
+    targetUuid,
+    groupName: TARGET_NAME,
+    filepath: CATALOG_FILE_NAME,
+    isBuildFile: true,
+  });
+  return config;
+}
+
+/** Adds the default values. The translations come from `locales` in the app config. */
+function addAndroidStrings(config) {
+  const items = Object.entries(getWidgetStrings('en')).map(([name, value]) =>
+    AndroidConfig.Resources.buildResourceItem({ name, value })
+  );
+  config.modResults = AndroidConfig.Strings.setStringItem(items, config.modResults);
+  return config;
+}
+
+/** Translates the widget picker, which neither widget library does. */
+module.exports = function withWidgetStrings(config) {
+  return withStringsXml(withXcodeProject(config, addIosStrings), addAndroidStrings);
+};

@@ -1,0 +1,1 @@
+export { WidgetSetupView as default } from '~/view/widgetSetup';

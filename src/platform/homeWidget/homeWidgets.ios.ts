@@ -1,0 +1,4 @@
+export {
+  registerIosWidgets as registerHomeWidgets,
+  updateIosWidgets as updateHomeWidgets,
+} from './ios/iosWidgets';

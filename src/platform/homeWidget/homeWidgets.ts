@@ -1,0 +1,2 @@
+export { registerAndroidWidgets as registerHomeWidgets } from './android/registerAndroidWidgets';
+export { updateAndroidWidgets as updateHomeWidgets } from './android/updateAndroidWidgets';

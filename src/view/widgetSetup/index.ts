@@ -1,0 +1,1 @@
+export { WidgetSetupView } from './ui/WidgetSetupView';

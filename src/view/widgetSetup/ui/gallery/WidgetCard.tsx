@@ -1,0 +1,60 @@
+import { useReducer, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { applyWidgetKey, INITIAL_WIDGET_STATE } from '@core/widget/applyWidgetKey';
+import { layOutWidget } from '@core/widget/layout/layOutWidget';
+import { WIDGET_RADIUS } from '@core/widget/layout/widgetLayout';
+import { WIDGET_SIZES, WIDGETS, type WidgetKind } from '@core/widget/widgetCatalog';
+import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
+import { ProBadge } from '~/feature/featureGate';
+import { useNow } from '~/shared/lib/useNow';
+import { SCREEN_MARGIN } from '~/shared/theme';
+import { Card, Text } from '~/shared/ui';
+
+import { PreviewNode } from './PreviewNode';
+
+const MIN_BACKDROP_MARGIN = 8;
+const PREVIEW_STATE = { ...INITIAL_WIDGET_STATE, input: '25' };
+
+interface WidgetCardProps {
+  kind: WidgetKind;
+  snapshot: WidgetSnapshot;
+}
+
+/** A working preview of one widget. It is unlocked for free users too, to show what Pro adds. */
+export function WidgetCard({ kind, snapshot }: WidgetCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [state, pressKey] = useReducer(applyWidgetKey, PREVIEW_STATE);
+  const maxWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + MIN_BACKDROP_MARGIN);
+
+  const { isFree, sizes } = WIDGETS[kind];
+  const [size] = sizes;
+  const frame = {
+    width: Math.min(WIDGET_SIZES[size].width, maxWidth),
+    height: WIDGET_SIZES[size].height,
+  };
+  const widget = { ...state, ...frame, kind, size, pairIndex: 0 };
+  const { root } = layOutWidget({ ...snapshot, isPro: true }, widget, useNow());
+
+  return (
+    <Card>
+      <View className="items-center bg-brand py-4">
+        <View className="bg-surface" style={{ ...frame, borderRadius: WIDGET_RADIUS }}>
+          <PreviewNode node={root} onKeyPress={pressKey} />
+        </View>
+      </View>
+      <View className="gap-0.5 px-4 py-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="body-strong">
+            {t(`widgets.names.${kind}`)}
+          </Text>
+          {!isFree && !snapshot.isPro && <ProBadge />}
+        </View>
+        <Text variant="caption" color="foreground-secondary">
+          {t(`widgets.descriptions.${kind}`)}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatPairTitle, parsePairCode } from '@core/currency/currencyPair';
+import { Flag } from '~/entity/currency';
+import { Card, DragHandle, IconButton, Text } from '~/shared/ui';
+
+import type { PairList } from '../../model/usePairList';
+import { NumberBadge } from '../NumberBadge';
+
+export function PairRow({ pairCode, list }: { pairCode: string; list: PairList }): ReactNode {
+  const { t } = useTranslation();
+  const pair = parsePairCode(pairCode);
+  const title = formatPairTitle(pair);
+  return (
+    <Card className="flex-row items-center py-2 pl-9 pr-1">
+      <NumberBadge number={list.pairCodes.indexOf(pairCode) + 1} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 pl-3">
+        <View className="flex-row">
+          <Flag code={pair.from} size={28} />
+          <View className="-ml-2">
+            <Flag code={pair.to} size={28} />
+          </View>
+        </View>
+        <Text variant="body-strong" className="shrink">
+          {title}
+        </Text>
+      </View>
+      <IconButton
+        icon="swap-horizontal"
+        tone="transparent"
+        label={t('widgets.swapPair', { pair: title })}
+        onPress={() => list.reversePair(pairCode)}
+      />
+      <IconButton
+        icon="close"
+        label={t('widgets.removePair', { pair: title })}
+        isDisabled={list.pairCodes.length === 1}
+        onPress={() => list.removePair(pairCode)}
+      />
+      <DragHandle
+        label={t('widgets.reorderPair', { pair: title })}
+        onMove={(offset) => list.movePair(pairCode, offset)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+// Prints the source text that `createWidget` receives in a release build. It runs in a process of
+// its own because Jest compiles with another Babel configuration.
+const { transformFileSync } = require('@babel/core');
+const { runInNewContext } = require('node:vm');
+
+const { code } = transformFileSync('src/platform/homeWidget/ios/IosWidget.tsx', {
+  envName: 'production',
+  caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes', isDev: false },
+});
+const moduleExports = {};
+runInNewContext(code, { exports: moduleExports, require: () => ({}) });
+process.stdout.write(moduleExports.IosWidget);

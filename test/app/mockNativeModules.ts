@@ -28,3 +28,9 @@ jest.mock('expo-localization', () => {
 });
 
 jest.mock('expo-camera', () => jest.requireActual('./fakeCamera').fakeCameraModule);
+
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));
+jest.mock('expo-image-picker', () => {
+  const pickPhoto = async () => ({ assets: [{ uri: 'file:///cache/photo-4000x3000.jpg' }] });
+  return { launchCameraAsync: jest.fn(pickPhoto), launchImageLibraryAsync: jest.fn(pickPhoto) };
+});

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { pressButton } from './interactions';
+import { API_URL, mockServer } from './mockServer';
+import { renderApp } from './renderApp';
+import { SAMPLE_SCANS } from '../../dev/backend/sampleScans';
+
+/** Answers `POST /scan` with each of `replies` in turn, then repeats the last. Returns the requests. */
+export function mockScanReplies(...replies) {
+  const requests = [];
+  mockServer.use(
+    http.post(`${API_URL}/scan`, async ({ request }) => {
+      const createReply = replies[requests.length] ?? replies.at(-1);
+      requests.push({ body: await request.json(), headers: Object.fromEntries(request.headers) });
+      return createReply();
+    })
+  );
+  return requests;
+}
+
+export function createScanReply(kind, overrides = {}) {
+  return () => HttpResponse.json({ ...SAMPLE_SCANS[kind], ...overrides });
+}
+
+export function createErrorReply(status, code) {
+  return () => HttpResponse.json({ code, message: code }, { status });
+}
+
+export function createMalformedReply() {
+  return () => HttpResponse.json({ items: 'none' });
+}
+
+export async function scanLibraryPhoto() {
+  await pressButton('Choose from library');
+  await pressButton('Read prices');
+}
+
+/** Scans a photo that the backend reads as the sample of `kind`, and waits for the result. */
+export async function renderScanResult(kind, { response, ...appOptions } = {}) {
+  mockScanReplies(createScanReply(kind, response));
+  const services = await renderApp('/scan', appOptions);
+  await scanLibraryPhoto();
+  await screen.findByText('Save to History');
+  return services;
+}

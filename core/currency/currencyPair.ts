@@ -35,6 +35,11 @@ export const pairCodeSchema = z.string().refine((pairCode) => {
   return isCurrencyCode(from) && isCurrencyCode(to);
 }, 'Expected two catalog currency codes, such as EURUSD');
 
+/** Parses a route parameter into a pair of two different currencies. */
+export const pairParameterSchema = pairCodeSchema
+  .transform(parsePairCode)
+  .refine(({ from, to }) => from !== to);
+
 export function isSamePair(first: CurrencyPair, second: CurrencyPair): boolean {
   return first.from === second.from && first.to === second.to;
 }

@@ -13,6 +13,8 @@ interface StateMessageProps {
   message: string;
   /** `warning` marks a failure, which is also announced. */
   tone?: 'subtle' | 'warning';
+  /** Pass `false` while the screen is mounted but not focused. */
+  isAnnounced?: boolean;
   action?: ButtonProps;
   children?: ReactNode;
 }
@@ -23,10 +25,11 @@ export function StateMessage({
   title,
   message,
   tone = 'subtle',
+  isAnnounced = tone === 'warning',
   action,
   children,
 }: StateMessageProps): ReactNode {
-  useAnnouncement(tone === 'warning' ? title : undefined);
+  useAnnouncement(isAnnounced ? title : undefined);
   return (
     <View className="grow items-center justify-center gap-5 px-4 py-6">
       <IconTile icon={icon} size="large" tone={tone} />

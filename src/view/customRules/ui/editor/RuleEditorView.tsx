@@ -2,16 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isSamePair, pairCodeSchema, parsePairCode } from '@core/currency/currencyPair';
+import { isSamePair, pairParameterSchema } from '@core/currency/currencyPair';
 import { useCustomRules } from '~/entity/customRule';
 import { Sheet } from '~/shared/ui';
 
 import { RuleForm } from './RuleForm';
 import { useSpendingPair } from '../../model/useSpendingPair';
-
-const pairParameterSchema = pairCodeSchema
-  .transform(parsePairCode)
-  .refine(({ from, to }) => from !== to);
 
 /** Edits the rule `id`, or the active rule of `pair`. Without either, it creates a rule. */
 export function RuleEditorView(): ReactNode {

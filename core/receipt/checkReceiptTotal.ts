@@ -7,7 +7,7 @@ type ReceiptTotals = Record<'subtotal' | 'tax' | 'tip' | 'total', Big | null>;
 export interface ReceiptCheck {
   /** The printed total minus the sum of the lines; zero when the receipt adds up. */
   difference: Big;
-  /** True when the lines match the total better without adding the tax. */
+  /** True when the item prices already contain the tax. */
   isTaxIncluded: boolean;
 }
 
@@ -21,6 +21,9 @@ export function checkReceiptTotal(
 
   const withTaxIncluded = total.minus(sumAmounts([itemSum, tip]));
   const withTaxAdded = withTaxIncluded.minus(tax ?? 0);
-  const isTaxIncluded = withTaxIncluded.abs().lt(withTaxAdded.abs());
+  // Printed totals that add the tax outweigh a near match of the lines, but not an exact one.
+  const totalsAddTax = sumAmounts([subtotal, tax, tip]).eq(total);
+  const isTaxIncluded =
+    withTaxIncluded.abs().lt(withTaxAdded.abs()) && (withTaxIncluded.eq(0) || !totalsAddTax);
   return { difference: isTaxIncluded ? withTaxIncluded : withTaxAdded, isTaxIncluded };
 }

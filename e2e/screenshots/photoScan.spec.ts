@@ -31,6 +31,13 @@ test('quota used and offline', async ({ page, context }) => {
   await captureState(page, 'scan-offline');
 });
 
+test('camera denied', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await openApp(page, '/scan');
+  await page.getByText('Camera access is off').waitFor();
+  await captureState(page, 'scan-camera-denied');
+});
+
 for (const [scenario, stateName] of [
   ['dailyLimit', 'scan-daily-limit'],
   ['noPrices', 'scan-unreadable'],

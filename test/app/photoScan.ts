@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { pressButton } from './interactions';
@@ -29,6 +29,12 @@ export function createErrorReply(status, code) {
 
 export function createMalformedReply() {
   return () => HttpResponse.json({ items: 'none' });
+}
+
+/** Returns the texts of the button that contains `name`, in reading order. */
+export function getButtonTexts(name) {
+  const texts = within(screen.getByRole('button', { name })).getAllByText(/./);
+  return texts.map((text) => text.props.children);
 }
 
 export async function scanLibraryPhoto() {

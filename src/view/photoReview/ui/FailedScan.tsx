@@ -32,13 +32,13 @@ export function FailedScan({ failure, onRetry }: FailedScanProps): ReactNode {
         <Button
           label={t('scan.useLive')}
           tone={recovery ? 'neutral' : 'primary'}
-          className="min-w-[40%] grow"
+          className="flex-1"
           onPress={() => router.dismissTo('/scan?mode=live')}
         />
         {recovery === 'retry' && (
-          <Button label={t('common.tryAgain')} className="min-w-[40%] grow" onPress={onRetry} />
+          <Button label={t('common.tryAgain')} className="flex-1" onPress={onRetry} />
         )}
-        {recovery === 'retake' && <RetakeButton tone="primary" className="min-w-[40%] grow" />}
+        {recovery === 'retake' && <RetakeButton tone="primary" className="flex-1" />}
       </ActionBar>
     </>
   );

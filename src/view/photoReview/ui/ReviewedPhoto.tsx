@@ -7,28 +7,24 @@ import { ScanBrackets } from '~/shared/ui';
 
 import { ScanLine } from './ScanLine';
 
-const BACKDROP_BLUR_RADIUS = 40;
-
 interface ReviewedPhotoProps {
   uri: string;
   isScanning: boolean;
 }
 
-/** Shows the whole photo, over a blurred copy that fills the rest of the frame. */
 export function ReviewedPhoto({ uri, isScanning }: ReviewedPhotoProps): ReactNode {
   const { t } = useTranslation();
-  const imageProps = {
-    source: uri,
-    cachePolicy: 'memory',
-    style: StyleSheet.absoluteFill,
-  } as const;
   return (
-    <View className="min-h-48 grow overflow-hidden rounded-card bg-black">
-      <Image alt="" blurRadius={BACKDROP_BLUR_RADIUS} {...imageProps} />
-      <View className="absolute inset-0 bg-black/60" />
-      <Image alt={t('scan.yourPhoto')} contentFit="contain" {...imageProps} />
+    <View className="min-h-48 grow overflow-hidden rounded-card bg-brand">
+      <Image
+        alt={t('scan.yourPhoto')}
+        source={uri}
+        contentFit="contain"
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
       {isScanning && (
-        <View className="absolute inset-0 bg-black/40 p-5">
+        <View className="absolute inset-0 bg-black/30 p-5">
           <View className="flex-1">
             <ScanBrackets />
             <ScanLine />

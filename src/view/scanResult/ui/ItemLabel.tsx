@@ -8,7 +8,7 @@ import { Text } from '~/shared/ui';
 import { LabelCrop } from './photo/LabelCrop';
 import { useOpenScan } from '../model/ScanContext';
 
-const CROP_SIZE = { lineThickness: 28, maxLength: 150 };
+const CROP_LIMITS = { maxThickness: 32, maxLength: 150 };
 
 interface ItemLabelProps {
   item: ScanItem;
@@ -21,7 +21,7 @@ export function ItemLabel({ item, variant }: ItemLabelProps): ReactNode {
   const { kind, photo } = useOpenScan().scan;
   if (item.label) return <Text variant={variant}>{item.label}</Text>;
   if (photo && item.labelBoundingBox) {
-    return <LabelCrop photo={photo} box={item.labelBoundingBox} {...CROP_SIZE} />;
+    return <LabelCrop photo={photo} box={item.labelBoundingBox} limits={CROP_LIMITS} />;
   }
   return <Text color="foreground-secondary">{t(`result.unnamed.${kind}`)}</Text>;
 }

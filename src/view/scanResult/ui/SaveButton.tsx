@@ -18,10 +18,11 @@ export function SaveButton({ isSecondary = false, className }: SaveButtonProps):
   const { isSaving, saveOpenScan } = useSaveScan();
   const fullLabel = hasRecord ? t('result.saveChanges') : t('result.saveToHistory');
   const label = isSecondary ? t('common.save') : fullLabel;
+  const icon = isSaved ? 'checkmark' : 'bookmark-outline';
   return (
     <Button
       label={isSaved ? t('result.saved') : label}
-      icon={isSaved ? 'checkmark' : 'bookmark-outline'}
+      icon={isSecondary ? undefined : icon}
       tone={isSecondary || isSaved ? 'subtle' : 'primary'}
       isLoading={isSaving}
       className={className}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useCameraPermission } from '~/feature/cameraPermission';
 import { useRequestAccess } from '~/feature/featureGate';
 import { pickPhoto, replacePendingPhoto, type PhotoSource } from '~/feature/scanSubmission';
 import { useIsOnline } from '~/shared/lib/useIsOnline';
@@ -19,10 +20,18 @@ export function usePhotoCapture(onCapture?: () => void): PhotoCapture {
   const { photoStore } = useServices();
   const isOnline = useIsOnline();
   const requestAccess = useRequestAccess();
+  const { status, requestPermission } = useCameraPermission();
+
+  async function requestCamera(): Promise<boolean> {
+    if (status !== 'denied') return requestPermission();
+    showToast({ message: t('scan.cameraDenied'), isError: true });
+    return false;
+  }
 
   async function capturePhoto(source: PhotoSource): Promise<void> {
     if (!isOnline) return showToast({ message: t('scan.offlineTitle'), isError: true });
     if (!(await requestAccess('aiScans'))) return;
+    if (source === 'camera' && !(await requestCamera())) return;
 
     const photo = await pickPhoto(photoStore, source);
     if (!photo) return;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { CameraDeniedMessage, useCameraPermission } from '~/feature/cameraPermission';
 import { useIsOnline } from '~/shared/lib/useIsOnline';
 import { Button, Screen, StateMessage, TabHeader } from '~/shared/ui';
 
@@ -18,10 +19,11 @@ interface PhotoScannerProps {
 export function PhotoScanner({ modeSelector, onUseLive }: PhotoScannerProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCameraDenied = useCameraPermission().status === 'denied';
   const { capturePhoto, activeSource } = usePhotoCapture(() => router.navigate('/photo-review'));
   const isDisabled = !isOnline || activeSource !== null;
 
-  const onlineContent = <ScanIntroduction />;
+  const onlineContent = isCameraDenied ? <CameraDeniedMessage /> : <ScanIntroduction />;
   return (
     <Screen>
       <TabHeader title={t('common.tabs.scan')} accessory={<QuotaBadge />} />
@@ -40,13 +42,15 @@ export function PhotoScanner({ modeSelector, onUseLive }: PhotoScannerProps): Re
         )}
       </ScrollView>
       <View className="gap-2 px-4 pb-4 pt-2">
-        <Button
-          label={t('scan.takePhoto')}
-          icon="camera"
-          isDisabled={isDisabled}
-          isLoading={activeSource === 'camera'}
-          onPress={() => capturePhoto('camera')}
-        />
+        {!isCameraDenied && (
+          <Button
+            label={t('scan.takePhoto')}
+            icon="camera"
+            isDisabled={isDisabled}
+            isLoading={activeSource === 'camera'}
+            onPress={() => capturePhoto('camera')}
+          />
+        )}
         <Button
           label={t('scan.chooseFromLibrary')}
           icon="images-outline"

@@ -1,50 +1,63 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
-import { formatAmount } from '@core/money/formatAmount';
-import { useSettings } from '~/entity/settings';
-import { useQuote } from '~/feature/quote';
-import { useLocale } from '~/shared/i18n';
-import { PriceChip, ScanBrackets, Text } from '~/shared/ui';
+import { ScanBrackets } from '~/shared/ui';
 
-const JAPANESE_MENU = {
-  currencyCode: 'JPY',
-  prices: { 醤油ラーメン: 980, 鶏の唐揚げ: 650, 焼き餃子: 480 },
+import { IllustratedDish } from './IllustratedDish';
+import { useSampleDishes } from '../model/useSampleDishes';
+
+const COLORS = {
+  paper: '#FFFFFF',
+  menuPaper: '#F3EAD6',
+  ink: '#1F2421',
+  faintInk: '#C5CCC8',
+  tagBand: '#D23A34',
+  shadow: 'rgba(0, 0, 0, 0.22)',
 };
-const ITALIAN_MENU = {
-  currencyCode: 'EUR',
-  prices: { Carbonara: 12, Bruschetta: 6.5, Tiramisù: 7 },
-};
-/** Above this text scale the buttons need the illustration's space. */
-const MAX_FONT_SCALE = 1.4;
+const RECEIPT_OUTLINE = `M178 140V22${'l6 -6l6 6'.repeat(8)}V140z`;
+const RECEIPT_LINES = 'M208 36h36M190 52h42m14 0h16M190 64h30m26 0h16M190 76h46m10 0h16';
 
-/** Draws a foreign menu with its prices converted to the home currency at today's rate. */
+/** Draws a tag, a receipt and a menu with converted prices, scaled to the height that is free. */
 export function ScanIllustration(): ReactNode {
-  const locale = useLocale();
-  const { fontScale } = useWindowDimensions();
-  const { homeCurrency } = useSettings();
-  const menu = homeCurrency === JAPANESE_MENU.currencyCode ? ITALIAN_MENU : JAPANESE_MENU;
-  const quote = useQuote({ from: menu.currencyCode, to: homeCurrency });
-  if (fontScale > MAX_FONT_SCALE) return null;
-
-  const rate = quote?.marketRate ?? new Big(1);
-  const currencyCode = quote ? homeCurrency : menu.currencyCode;
+  const dishes = useSampleDishes();
   return (
-    <View aria-hidden className="max-h-[380px] grow rounded-card bg-brand p-5">
-      <View className="grow items-center justify-center px-4 py-4">
+    <View aria-hidden className="min-h-36 grow rounded-card bg-brand p-4">
+      <View className="grow">
         <ScanBrackets />
-        <View
-          className="w-full max-w-[270px] gap-2.5 rounded-sm bg-[#F3EAD6] p-4"
-          style={{ transform: [{ rotate: '-2deg' }], boxShadow: '0 10px 24px rgba(0, 0, 0, 0.4)' }}>
-          {Object.entries(menu.prices).map(([name, price]) => (
-            <View key={name} className="flex-row items-center gap-2">
-              <Text variant="body-strong" color="on-highlight" numberOfLines={1} className="flex-1">
-                {name}
+        <View className="absolute inset-1">
+          <Svg width="100%" height="100%" viewBox="0 0 320 250">
+            <G transform="rotate(7 226 80)">
+              <Path d={RECEIPT_OUTLINE} fill={COLORS.paper} />
+              <Path
+                d={RECEIPT_LINES}
+                stroke={COLORS.faintInk}
+                strokeWidth={4}
+                strokeLinecap="round"
+              />
+            </G>
+            <G transform="rotate(-7 102 70)">
+              <Rect x={44} y={32} width={116} height={90} fill={COLORS.paper} />
+              <Rect x={44} y={32} width={116} height={10} fill={COLORS.tagBand} />
+              <Text
+                x={102}
+                y={76}
+                fill={COLORS.ink}
+                fontFamily="Inter"
+                fontSize={26}
+                fontWeight="700"
+                textAnchor="middle">
+                ฿450
               </Text>
-              <PriceChip price={formatAmount(rate.times(price), currencyCode, locale)} />
-            </View>
-          ))}
+            </G>
+            <G transform="rotate(-2 160 160)">
+              <Rect x={25} y={92} width={270} height={143} rx={7} fill={COLORS.shadow} />
+              <Rect x={28} y={94} width={264} height={134} rx={4} fill={COLORS.menuPaper} />
+              {dishes.map((dish, rowIndex) => (
+                <IllustratedDish key={dish.name} rowIndex={rowIndex} {...dish} />
+              ))}
+            </G>
+          </Svg>
         </View>
       </View>
     </View>

@@ -12,9 +12,9 @@ export function ScanIntroduction(): ReactNode {
   const quota = useWeeklyQuota('aiScans');
   const isQuotaUsed = quota?.remainingCount === 0;
   return (
-    <View className="grow justify-center">
+    <View className="grow">
       <ScanIllustration />
-      <View className="gap-1.5 px-3 pb-3 pt-5">
+      <View className="gap-1.5 px-2 pb-2 pt-4">
         <Text role="heading" variant="heading" className="text-center">
           {isQuotaUsed ? t('scan.quotaUsedTitle') : t('scan.startTitle')}
         </Text>

@@ -2,6 +2,7 @@ import type Big from 'big.js';
 
 import { formatEditableDecimal } from '@core/money/formatDecimal';
 import { parseAmountInput } from '@core/money/parseAmountInput';
+import { roundAmount } from '@core/money/roundAmount';
 
 import type { LineValues, ScanLine } from './scanLines';
 
@@ -13,12 +14,19 @@ export interface LineFields {
   isNegative: boolean;
 }
 
-export function getLineFields(line: ScanLine, locale: string): LineFields {
+/** Pads `amount` to the currency's decimals, but drops none of its own. */
+function formatMagnitude(amount: Big, currencyCode: string, locale: string): string {
+  const magnitude = amount.abs();
+  const paddedText = roundAmount(magnitude, currencyCode);
+  return formatEditableDecimal(magnitude.eq(paddedText) ? paddedText : magnitude.toFixed(), locale);
+}
+
+export function getLineFields(line: ScanLine, currencyCode: string, locale: string): LineFields {
   const item = line.type === 'item' ? line.item : null;
   return {
     label: item?.label ?? '',
     translatedLabel: item?.translatedLabel ?? '',
-    amount: formatEditableDecimal(line.amount?.abs().toFixed() ?? '', locale),
+    amount: line.amount ? formatMagnitude(line.amount, currencyCode, locale) : '',
     isNegative: line.amount?.lt(0) ?? false,
   };
 }

@@ -28,7 +28,7 @@ export function useLineEditor(): LineEditor {
   const { scan } = useOpenScan();
   const { line: lineId } = useLocalSearchParams();
   const [line] = useState(() => findLine(scan, lineId));
-  const defaultValues = getLineFields(line, locale);
+  const defaultValues = getLineFields(line, scan.pair.from, locale);
   const { control, getValues, handleSubmit, reset } = useForm({ defaultValues });
 
   function undoEdit(): void {

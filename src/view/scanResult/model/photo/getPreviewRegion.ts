@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 
 import type { BoundingBox } from '@core/api/scan';
 import { getCenterY, mergeBoxes } from '@core/price/boxes';
@@ -9,10 +9,10 @@ import { scaleBox } from './boxGeometry';
 
 const FIRST_PRICE_MARGIN = 32;
 
-/** Returns the full-width band of the photo that is centred on the prices and holds the first one. */
+/** Returns the full-width band of the photo that is centred on the items and holds the first price. */
 export function getPreviewRegion(items: ScanItem[], photoSize: Size, height: number): BoundingBox {
   const boxes = items
-    .flatMap((item) => item.priceBoundingBox ?? [])
+    .flatMap((item) => compact([item.priceBoundingBox, item.labelBoundingBox]))
     .map((box) => scaleBox(box, photoSize));
   const [firstBox = { x: 0, y: 0, ...photoSize }] = boxes;
   const maxShift = Math.max(0, height / 2 - FIRST_PRICE_MARGIN);

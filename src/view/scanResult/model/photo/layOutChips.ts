@@ -1,11 +1,19 @@
 import { clamp } from 'es-toolkit';
 
 import type { BoundingBox } from '@core/api/scan';
-import { containsCenter, getBottom, getBoxDistance, getCenterY, getRight } from '@core/price/boxes';
+import {
+  containsCenter,
+  getBottom,
+  getBoxDistance,
+  getCenterX,
+  getCenterY,
+  getRight,
+} from '@core/price/boxes';
 import type { Size } from '~/shared/ui';
 
-/** A printed price taller than this many chips cannot be covered, so its chip sits on a corner. */
-const MAX_COVERED_HEIGHT_RATIO = 1.6;
+/** A chip would hide only part of a price that is this much wider, so it goes beside that price. */
+const MAX_COVERED_WIDTH_RATIO = 1.15;
+const EDGE_MARGIN = 4;
 
 export interface Chip {
   priceBox: BoundingBox;
@@ -13,13 +21,13 @@ export interface Chip {
 }
 
 function getChipFrame({ priceBox, size }: Chip, bounds: BoundingBox): BoundingBox {
-  const coversPrice = priceBox.height <= size.height * MAX_COVERED_HEIGHT_RATIO;
-  const centerX = getRight(priceBox) - (coversPrice ? Math.min(priceBox.width, size.width) / 2 : 0);
-  const centerY = coversPrice ? getCenterY(priceBox) : priceBox.y;
+  const coversPrice = priceBox.width <= size.width * MAX_COVERED_WIDTH_RATIO;
+  const x = coversPrice ? getCenterX(priceBox) - size.width / 2 : getRight(priceBox);
+  const y = getCenterY(priceBox) - size.height / 2;
   return {
     ...size,
-    x: clamp(centerX - size.width / 2, bounds.x, getRight(bounds) - size.width),
-    y: clamp(centerY - size.height / 2, bounds.y, getBottom(bounds) - size.height),
+    x: clamp(x, bounds.x + EDGE_MARGIN, getRight(bounds) - size.width - EDGE_MARGIN),
+    y: clamp(y, bounds.y, getBottom(bounds) - size.height),
   };
 }
 

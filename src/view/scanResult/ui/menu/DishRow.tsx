@@ -22,28 +22,30 @@ export function DishRow({ item, isTranslated }: DishRowProps): ReactNode {
   const translation = isTranslated ? getDistinctTranslation(label, translatedLabel) : null;
   return (
     <View className="flex-row gap-1.5 pr-2.5">
-      <EditableLine lineId={item.id} className="flex-1 flex-row items-start gap-2 py-3 pl-4">
-        <View className="min-h-10 flex-1 justify-center">
-          {translation === null ? (
-            <ItemLabel item={item} variant="body-strong" />
-          ) : (
-            <>
-              <Text variant="body-strong">{translation}</Text>
-              <ItemLabel item={item} variant="caption" />
-            </>
-          )}
-          {isTranslated && description !== null && (
-            <Text variant="caption" color="foreground-secondary">
-              {description}
-            </Text>
-          )}
-          {translation !== null && isPartialTranslation && (
-            <View className="flex-row pt-1">
-              <Badge tone="warning" label={t('result.partialTranslation')} />
-            </View>
-          )}
+      <EditableLine lineId={item.id} className="flex-1 py-3 pl-4">
+        <View className="flex-row items-start gap-2">
+          <View className="min-h-10 flex-1 justify-center">
+            {translation === null ? (
+              <ItemLabel item={item} variant="body-strong" />
+            ) : (
+              <>
+                <Text variant="body-strong">{translation}</Text>
+                <ItemLabel item={item} variant="caption" />
+              </>
+            )}
+          </View>
+          <StackedPrices amount={item.amount} />
         </View>
-        <StackedPrices amount={item.amount} />
+        {isTranslated && description !== null && (
+          <Text variant="caption" color="foreground-secondary">
+            {description}
+          </Text>
+        )}
+        {translation !== null && isPartialTranslation && (
+          <View className="flex-row pt-1">
+            <Badge tone="warning" label={t('result.partialTranslation')} />
+          </View>
+        )}
       </EditableLine>
       <OrderControl item={item} />
     </View>

@@ -15,7 +15,7 @@ export function ShowOrderButton({ orderTotal }: { orderTotal: Big }): ReactNode 
   const { id, items } = useOpenScan().scan;
   return (
     <PressableScale
-      className="min-h-[52px] max-w-full grow-[20] flex-row items-center justify-between gap-2 rounded-button bg-primary px-4 py-1"
+      className="min-h-[52px] grow-[20] basis-[65%] flex-row items-center justify-between gap-2 rounded-button bg-primary px-4 py-1"
       onPress={() => openOrder(id)}>
       <Text variant="body-strong" color="on-primary" className="shrink">
         {t('result.order.show', { quantity: sumBy(items, (item) => item.orderQuantity) })}

@@ -12,7 +12,7 @@ import { useOpenScan } from '../../model/ScanContext';
 import { usePriceFormatter } from '../../model/usePriceFormatter';
 import { LabelCrop } from '../photo/LabelCrop';
 
-const CROP_SIZE = { lineThickness: 44, maxLength: 210 };
+const CROP_LIMITS = { maxThickness: 44, maxLength: 210 };
 
 export function OrderedDish({ item }: { item: ScanItem }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function OrderedDish({ item }: { item: ScanItem }): ReactNode {
   const { price, originalPrice } = usePriceFormatter()(item.amount);
   const translation = getDistinctTranslation(item.label, item.translatedLabel);
   const crop = photo && item.labelBoundingBox && (
-    <LabelCrop photo={photo} box={item.labelBoundingBox} {...CROP_SIZE} />
+    <LabelCrop photo={photo} box={item.labelBoundingBox} limits={CROP_LIMITS} />
   );
   return (
     <View className="gap-2.5 p-4">

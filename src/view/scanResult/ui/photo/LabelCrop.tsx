@@ -6,33 +6,29 @@ import type { BoundingBox } from '@core/api/scan';
 import type { ScanPhoto } from '~/entity/scan';
 
 import { ScanImage } from './ScanImage';
-import { getBoxStyle, scaleBox } from '../../model/photo/boxGeometry';
+import { getBoxStyle } from '../../model/photo/boxGeometry';
+import { getCropLayout, type CropLimits } from '../../model/photo/getCropLayout';
 
 interface LabelCropProps {
   photo: ScanPhoto;
   box: BoundingBox;
-  /** The limits of the crop's short and long side, in points; a vertical name is taller than wide. */
-  lineThickness: number;
-  maxLength: number;
+  limits: CropLimits;
 }
 
 /** Shows a name as it is printed in the photo. */
-export function LabelCrop({ photo, box, lineThickness, maxLength }: LabelCropProps): ReactNode {
+export function LabelCrop({ photo, box, limits }: LabelCropProps): ReactNode {
   const { t } = useTranslation();
-  const sides = [box.width * photo.aspectRatio, box.height];
-  if (Math.min(...sides) <= 0) return null;
+  const layout = getCropLayout(box, photo.aspectRatio, limits);
+  if (!layout) return null;
 
-  const height = Math.min(lineThickness / Math.min(...sides), maxLength / Math.max(...sides));
-  const photoSize = { width: height * photo.aspectRatio, height };
-  const { x, y, ...cropSize } = scaleBox(box, photoSize);
   return (
     <View
       accessible
       role="img"
       aria-label={t('result.photo.printedName')}
       className="max-w-full overflow-hidden rounded-lg bg-surface-subtle"
-      style={cropSize}>
-      <View style={getBoxStyle({ x: -x, y: -y, ...photoSize })}>
+      style={layout.cropSize}>
+      <View style={getBoxStyle(layout.photoFrame)}>
         <ScanImage uri={photo.uri} />
       </View>
     </View>

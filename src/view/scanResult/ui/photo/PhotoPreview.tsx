@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { Icon } from '~/shared/ui';
 
 import { PhotoButton } from './PhotoButton';
 import { PriceChipLayer } from './PriceChipLayer';
@@ -28,6 +29,9 @@ export function PhotoPreview(): ReactNode {
       <View style={getBoxStyle({ x: 0, y: -region.y, ...photoSize })}>
         <ScanImage uri={photo.uri} />
         <PriceChipLayer photoSize={photoSize} region={region} />
+      </View>
+      <View className="absolute bottom-2 left-2 size-7 items-center justify-center rounded-full bg-black/60">
+        <Icon name="expand" size={15} color="on-brand" />
       </View>
     </PhotoButton>
   );

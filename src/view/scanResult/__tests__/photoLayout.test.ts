@@ -1,0 +1,64 @@
+import { getCropLayout } from '../model/photo/getCropLayout';
+import { getPreviewRegion } from '../model/photo/getPreviewRegion';
+import { layOutChips } from '../model/photo/layOutChips';
+
+describe('layOutChips', () => {
+  function getChipPositions(...priceBoxes) {
+    const chips = priceBoxes.map((box) => ({
+      priceBox: { x: 100, y: 100, width: 30, height: 10, ...box },
+      size: { width: 50, height: 20 },
+    }));
+    const bounds = { x: 0, y: 0, width: 300, height: 200 };
+    return layOutChips(chips, bounds).map(({ frame }) => [frame.x, frame.y]);
+  }
+
+  it('centres a chip on a price that it can cover', () => {
+    expect(getChipPositions({})).toEqual([[90, 95]]);
+  });
+
+  it('puts a chip beside a price that is wider', () => {
+    expect(getChipPositions({ width: 120 })).toEqual([[220, 95]]);
+  });
+
+  it('keeps a chip inside the photo', () => {
+    expect(getChipPositions({ x: 270, y: 0 })).toEqual([[246, 0]]);
+  });
+
+  it('omits a chip that would overlap an earlier one', () => {
+    expect(getChipPositions({ y: 100 }, { y: 112 }, { y: 124 })).toEqual([
+      [90, 95],
+      [90, 119],
+    ]);
+  });
+
+  it('omits a chip whose price is outside the visible region', () => {
+    expect(getChipPositions({ y: 250 })).toEqual([]);
+  });
+});
+
+describe('getPreviewRegion', () => {
+  it.each([
+    ['centres on the photo without boxes', [], 400],
+    ['centres on a single price', [0.7], 650],
+    ['keeps the first of many prices in view', [0.1, 0.9], 118],
+  ])('%s', (_, priceTops, expected) => {
+    const items = priceTops.map((y) => ({ priceBoundingBox: { x: 0, y, width: 1, height: 0.1 } }));
+
+    expect(getPreviewRegion(items, { width: 400, height: 1000 }, 200).y).toBe(expected);
+  });
+});
+
+describe('getCropLayout', () => {
+  it.each([
+    ['a horizontal name', { width: 0.25, height: 0.125 }, { width: 176, height: 40 }],
+    ['a vertical name', { width: 0.0625, height: 0.5 }, { width: 40, height: 176 }],
+    ['an empty box', { width: 0, height: 0.5 }, undefined],
+  ])('sizes the crop of %s', (_, size, expected) => {
+    const layout = getCropLayout({ x: 0.1, y: 0.1, ...size }, 2, {
+      maxThickness: 40,
+      maxLength: 200,
+    });
+
+    expect(layout?.cropSize).toEqual(expected);
+  });
+});

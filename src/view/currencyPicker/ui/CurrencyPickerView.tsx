@@ -1,14 +1,14 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { currencyPicker } from '~/entity/currency';
+import { ReturnToConvert } from '~/shared/ui';
 
 import { CurrencyListScreen } from './CurrencyListScreen';
 import { CurrencyOption } from './CurrencyOption';
 
 export function CurrencyPickerView(): ReactNode {
   const { input, closeModal } = currencyPicker.useSession();
-  if (!input) return <Redirect href="/" />;
+  if (!input) return <ReturnToConvert />;
 
   return (
     <CurrencyListScreen

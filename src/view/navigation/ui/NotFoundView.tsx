@@ -12,7 +12,7 @@ export function NotFoundView(): ReactNode {
         icon="compass-outline"
         title={t('common.notFoundTitle')}
         message={t('common.notFoundMessage')}
-        action={{ label: t('common.goToConvert'), onPress: () => router.replace('/') }}
+        action={{ label: t('common.goToConvert'), onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -15,6 +15,7 @@ export function SortableList<Item>(props: SortableGridProps<Item>): ReactNode {
       customHandle
       overDrag="vertical"
       dragActivationDelay={0}
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={DRAGGED_ROW_SCALE}
       activationAnimationDuration={TRANSITION.duration}

@@ -11,7 +11,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, accessory }: TabHeaderProps): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-2.5">
+    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2.5">
       <View className="max-w-[78%] grow pl-1">
         <Text role="heading" variant="title">
           {title}

@@ -30,6 +30,10 @@
       * {
         scrollbar-width: none;
       }
+      /* expo-camera mirrors a webcam, which here stands in for the back camera. */
+      video {
+        transform: none !important;
+      }
       /* The router's web modals get the geometry of a phone's: full screen, or as tall as the detent. */
       :root {
         --expo-router-modal-width: 100%;

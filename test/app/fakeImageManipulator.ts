@@ -13,12 +13,23 @@ function createImageRef({ width, height }) {
   };
 }
 
+/** `source` is a file's URI or a camera's picture. */
+function getSourceSize(source) {
+  if (typeof source !== 'string') return source;
+  const [, width, height] = /(\d+)x(\d+)/.exec(source).map(Number);
+  return { width, height };
+}
+
 export const ImageManipulator = {
-  manipulate(uri) {
-    const [, width, height] = /(\d+)x(\d+)/.exec(uri).map(Number);
+  manipulate(source) {
+    let { width, height } = getSourceSize(source);
     let scale = 1;
     return {
       release() {},
+      crop(rectangle) {
+        ({ width, height } = rectangle);
+        return this;
+      },
       resize(size) {
         scale = size.width ? size.width / width : size.height / height;
         return this;

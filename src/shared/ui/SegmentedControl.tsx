@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 /** Divided equally among the segments; a longer label widens its own segment. */
 const MIN_TRACK_WIDTH = 264;
+/** Caps a segment's share, so that two segments fit beside a button on a 320-point screen. */
+const MAX_SEGMENT_SHARE = 112;
 
 interface SegmentOption<Value> {
   value: Value;
@@ -56,7 +58,7 @@ export function SegmentedControl<Value extends string>({
                 onLayout={({ nativeEvent: { layout } }) =>
                   setWidthsByValue((widths) => ({ ...widths, [option.value]: layout.width }))
                 }
-                style={{ minWidth: MIN_TRACK_WIDTH / options.length }}
+                style={{ minWidth: Math.min(MIN_TRACK_WIDTH / options.length, MAX_SEGMENT_SHARE) }}
                 className="min-h-11 grow flex-row items-center justify-center gap-0.5 p-2 active:opacity-70">
                 <Text variant="label" color={color} numberOfLines={1}>
                   {option.label}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '~/shared/ui';
+import { LiveScanner } from '~/widget/liveScanner';
 import { PhotoScanner } from '~/widget/photoScanner';
 
 const SCAN_MODES = ['photo', 'live'] as const;
@@ -17,5 +18,6 @@ export function ScanView(): ReactNode {
   const options = SCAN_MODES.map((value) => ({ value, label: t(`scan.modes.${value}`) }));
   const modeSelector = <SegmentedControl options={options} value={mode} onChange={selectMode} />;
 
+  if (mode === 'live') return <LiveScanner modeSelector={modeSelector} />;
   return <PhotoScanner modeSelector={modeSelector} onUseLive={() => selectMode('live')} />;
 }

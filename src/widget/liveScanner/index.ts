@@ -1,0 +1,1 @@
+export { LiveScanner } from './ui/LiveScanner';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatPairTitle } from '@core/currency/currencyPair';
+import { PairSelector } from '~/entity/currency';
+import { useQuote } from '~/feature/quote';
+import { CachedRatesBanner, useRateRefresh } from '~/feature/rateRefresh';
+import { Banner } from '~/shared/ui';
+
+import { useLivePair } from '../../model/useLivePair';
+
+/** Shows the state of the pair's rate, then `children`, then the pair. */
+export function ViewfinderFooter({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { pair, selectPair } = useLivePair();
+  const quote = useQuote(pair);
+  const { status } = useRateRefresh();
+  return (
+    <View className="gap-2">
+      {!quote && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t('live.noRate', { pair: formatPairTitle(pair) })}
+        />
+      )}
+      {quote && status === 'cached' && <CachedRatesBanner fetchedAt={quote.fetchedAt} />}
+      {children}
+      <View className="items-center pt-1">
+        <PairSelector pair={pair} onChange={selectPair} />
+      </View>
+    </View>
+  );
+}

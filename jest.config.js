@@ -37,6 +37,9 @@ module.exports = {
       moduleNameMapper: {
         ...moduleNameMapper,
         '\\.css$': '<rootDir>/test/app/emptyModule.ts',
+        // Metro bundles this source; in the CommonJS build the Babel plugin finds no worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
         // The preset resolves React Native's builds, but msw intercepts Node's HTTP module.
         ...Object.fromEntries(
           NODE_MODULE_NAMES.map((name) => [`^${name}$`, require.resolve(name)])

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { insertDefaultFavorites } from '~/entity/currency';
 import { getSettings, insertDefaultSettings } from '~/entity/settings';
-import { prepareDatabase } from '~/shared/database';
+import { prepareDatabase } from '~/shared/database/prepareDatabase';
 import { createQueryClient, type AppServices } from '~/shared/services';
 
 /** Migrates the database, stores the first-launch defaults and completes the services. */

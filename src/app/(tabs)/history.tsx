@@ -1,3 +1,2 @@
-export default function Scaffold(): null {
-  return null;
-}
+export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
+export { HistoryView as default } from '~/view/history';

@@ -1,4 +1,4 @@
-export { prepareDatabase, type AppDatabase } from './prepareDatabase';
+export type { AppDatabase } from './prepareDatabase';
 export { SINGLE_ROW_ID } from './schema/columns';
 export * from './schema/convertInput';
 export * from './schema/customRules';

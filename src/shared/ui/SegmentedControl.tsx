@@ -20,7 +20,7 @@ interface SegmentOption<Value> {
 interface SegmentedControlProps<Value> {
   options: SegmentOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Pill tabs with a sliding thumb. They scroll when long labels or large text do not fit. */

@@ -9,7 +9,7 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 const DURATION_MS = 3000;
-const DURATION_WITH_ACTION_MS = 6000;
+export const ACTION_TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and the action bar. */
 const BOTTOM_OFFSET = 88;
 const TOP_OFFSET = 8;
@@ -52,7 +52,7 @@ export function showToast(content: ToastContent): void {
     props: content,
     // An error often follows typing, when the keyboard covers the bottom of the screen.
     position: content.isError ? 'top' : 'bottom',
-    visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    visibilityTime: content.action ? ACTION_TOAST_DURATION_MS : DURATION_MS,
   });
 }
 

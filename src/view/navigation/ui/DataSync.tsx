@@ -1,4 +1,5 @@
 import { useEntitlementSync } from '~/entity/entitlement';
+import { useLaunchCleanup } from '~/entity/history';
 import { useOfflineSync } from '~/feature/offlineMode';
 import { useRateRefresh } from '~/feature/rateRefresh';
 import { useWidgetSnapshotSync } from '~/feature/widgetSnapshot';
@@ -7,6 +8,7 @@ import { useWidgetSnapshotSync } from '~/feature/widgetSnapshot';
 export function DataSync(): null {
   useRateRefresh();
   useEntitlementSync();
+  useLaunchCleanup();
   useOfflineSync();
   useWidgetSnapshotSync();
   return null;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CurrencyPair } from '@core/currency/currencyPair';
+import { formatPairTitle, type CurrencyPair } from '@core/currency/currencyPair';
 import type { CustomRule } from '@core/money/customRule';
 import { formatAmount } from '@core/money/formatAmount';
 import { useApplicableRules } from '~/feature/quote';
@@ -25,7 +25,7 @@ export function PairRules({ pair, rules, actions }: PairRulesProps): ReactNode {
   const locale = useLocale();
   const payment = useSamplePayment(pair);
   const applicableIds = useApplicableRules().map(({ id }) => id);
-  const pairText = `${pair.from} → ${pair.to}`;
+  const pairText = formatPairTitle(pair);
   const title = payment
     ? t('rules.pairCost', {
         pair: pairText,

@@ -1,0 +1,1 @@
+export { ConversionView as default } from '~/view/history';

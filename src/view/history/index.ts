@@ -1,0 +1,2 @@
+export { ConversionView } from './ui/ConversionView';
+export { HistoryView } from './ui/HistoryView';

@@ -1,4 +1,4 @@
 export { syncOfflineData } from './model/syncOfflineData';
-export { useDownloadProgress } from './model/useDownloadProgress';
+export { useDownloadProgress } from './model/downloadProgress';
 export { useOfflineHistory } from './model/useOfflineHistory';
 export { useOfflineSync } from './model/useOfflineSync';

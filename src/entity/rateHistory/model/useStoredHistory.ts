@@ -8,7 +8,7 @@ import { RATE_SERIES_QUERY_KEY } from '../api/rateSeriesQueries';
 export function useStoredHistory(
   pair: CurrencyPair,
   storedRange: HistoryRange,
-  range = storedRange
+  range: HistoryRange
 ): StoredHistory | null {
   return useDatabaseQuery(
     [...RATE_SERIES_QUERY_KEY, storedRange, formatPairCode(pair), range],

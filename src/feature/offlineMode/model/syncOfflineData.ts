@@ -5,24 +5,24 @@ import { deleteStoredSeries, syncStoredSeries } from '~/entity/rateHistory';
 import { getSettings } from '~/entity/settings';
 import type { AppServices } from '~/shared/services';
 
+import { setDownloadProgress } from './downloadProgress';
 import { isOfflineModeActive, OFFLINE_RANGE } from './offlinePolicy';
-import { useDownloadProgress } from './useDownloadProgress';
 
 /** Stores the rates and the favourites' history while offline mode is active, else deletes that history. */
 export async function syncOfflineData(services: AppServices, signal?: AbortSignal): Promise<void> {
-  const { database } = services;
+  const { database, queryClient } = services;
   if (!isOfflineModeActive(getSettings(database), getEntitlement(database))) {
     deleteStoredSeries(services, OFFLINE_RANGE);
     return;
   }
 
-  useDownloadProgress.setState(0);
+  setDownloadProgress(queryClient, 0);
   const snapshot = getRateSnapshot(database) ?? (await refreshRates(services));
   await syncStoredSeries(services, {
     range: OFFLINE_RANGE,
     currencyCodes: getFavorites(database),
     ratesFetchedAt: snapshot.fetchedAt,
     signal,
-    onProgress: (progress) => useDownloadProgress.setState(progress),
+    onProgress: (progress) => setDownloadProgress(queryClient, progress),
   });
 }

@@ -65,15 +65,17 @@ export function buildChartGeometry(
   const points = summary.points.map(projectPoint);
   const gapIndexes = findGapIndexes(points);
   const segments = [0, ...gapIndexes].map((start, index) => points.slice(start, gapIndexes[index]));
+  const fullPath = createLinePath(points);
+  const segmentPaths = segments.length > 1 ? segments.map(createLinePath) : [fullPath];
   return {
     width,
     height,
     dateScale,
     points,
     latestPoint: projectPoint(summary.latest),
-    linePath: segments.map((segment) => createLinePath(segment)).join(''),
+    linePath: segmentPaths.join(''),
     gapPath: gapIndexes.map((index) => createLinePath(points.slice(index - 1, index + 1))).join(''),
-    areaPath: points.length > 1 ? `${createLinePath(points)}V${bottom}H0Z` : '',
+    areaPath: points.length > 1 ? `${fullPath}V${bottom}H0Z` : '',
     gridPath: rateAxis.ticks.map((tick) => `M0,${rateScale(Number(tick))}H${width}`).join(''),
   };
 }

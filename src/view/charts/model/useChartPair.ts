@@ -3,18 +3,13 @@ import { useEffect } from 'react';
 
 import {
   formatPairCode,
-  pairCodeSchema,
+  pairParameterSchema,
   parsePairCode,
   type CurrencyPair,
 } from '@core/currency/currencyPair';
 import { orientRate } from '@core/money/formatRate';
 import { useSettings, useUpdateSettings } from '~/entity/settings';
 import { useQuote, useTravelPair } from '~/feature/quote';
-
-const chartPairSchema = pairCodeSchema.refine((pairCode) => {
-  const { from, to } = parsePairCode(pairCode);
-  return from !== to;
-});
 
 interface ChartPair {
   pair: CurrencyPair;
@@ -29,7 +24,8 @@ function useDefaultPair(): CurrencyPair {
 
 /** Returns the route's `pair` parameter and remembers it; without a valid one, the remembered pair. */
 export function useChartPair(): ChartPair {
-  const routePairCode = chartPairSchema.safeParse(useLocalSearchParams().pair).data;
+  const routePair = pairParameterSchema.safeParse(useLocalSearchParams().pair).data;
+  const routePairCode = routePair && formatPairCode(routePair);
   const { chartPair } = useSettings();
   const updateSettings = useUpdateSettings();
   const defaultPair = useDefaultPair();

@@ -9,11 +9,11 @@ import { useRateHistory } from '~/entity/rateHistory';
 import { useOfflineHistory } from '~/feature/offlineMode';
 import { useIsOnline } from '~/shared/lib/useIsOnline';
 
-export type UnavailableReason = 'unreachable' | 'failed' | 'empty';
+type UnavailableReason = 'unreachable' | 'failed' | 'empty';
 
 export type ChartSeries =
   | { status: 'loading' }
-  | { status: 'unavailable'; reason: UnavailableReason; reloadSeries(): void }
+  | { status: 'unavailable'; reason: UnavailableReason; isReloading: boolean; reloadSeries(): void }
   /** `cachedAt` is the time of points that could not be refreshed. */
   | { status: 'loaded'; summary: SeriesSummary; cachedAt: Date | string | null };
 
@@ -22,11 +22,11 @@ function getFailureReason(error: Error): UnavailableReason {
   return isAxiosError(error) && error.response ? 'failed' : 'unreachable';
 }
 
-/** Returns the backend's series while online, and until or unless that loads, offline mode's. */
+/** Returns the backend's series once it has loaded online, otherwise the one from offline mode. */
 export function useChartSeries(pair: CurrencyPair, range: HistoryRange): ChartSeries {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { data, dataUpdatedAt, error, refetch } = useRateHistory(
+  const { data, dataUpdatedAt, error, isFetched, isFetching, refetch } = useRateHistory(
     pair,
     range,
     isOnline && isFocused
@@ -39,11 +39,19 @@ export function useChartSeries(pair: CurrencyPair, range: HistoryRange): ChartSe
   const summary = useMemo(() => points && summarizeSeries(points), [points]);
 
   function createUnavailableSeries(reason: UnavailableReason): ChartSeries {
-    return { status: 'unavailable', reason, reloadSeries: () => void refetch() };
+    return {
+      status: 'unavailable',
+      reason,
+      isReloading: isFetching,
+      reloadSeries: () => void refetch(),
+    };
   }
 
   if (history && summary) {
-    return { status: 'loaded', summary, cachedAt: isOnline && !error ? null : history.fetchedAt };
+    // A retry without data clears `error` while it runs.
+    const hasFailed = error !== null || (isFetched && !data);
+    const cachedAt = hasFailed || !isOnline ? history.fetchedAt : null;
+    return { status: 'loaded', summary, cachedAt };
   }
   if (!isOnline) return createUnavailableSeries('unreachable');
   if (error) return createUnavailableSeries(getFailureReason(error));

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ interface ChartContentProps {
 
 export function ChartContent({ pair, range, series }: ChartContentProps): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const quote = useQuote(pair);
 
   switch (series.status) {
@@ -37,20 +39,29 @@ export function ChartContent({ pair, range, series }: ChartContentProps): ReactN
           {...UNAVAILABLE_APPEARANCES[series.reason]}
           title={t(`charts.${series.reason}.title`)}
           message={t(`charts.${series.reason}.message`)}
-          action={{ label: t('common.tryAgain'), onPress: series.reloadSeries }}
+          isAnnounced={isFocused}
+          action={{
+            label: t('common.tryAgain'),
+            onPress: series.reloadSeries,
+            isLoading: series.isReloading,
+          }}
         />
       );
     case 'loading':
       return (
         <View className="grow px-4 pt-4">
-          <RateHeadline pair={pair} rate={quote?.marketRate} />
+          <RateHeadline pair={pair} rate={quote?.marketRate} rateDate={quote?.rateDate ?? null} />
           <ChartSkeleton />
         </View>
       );
     case 'loaded':
       return (
         <View className="grow px-4 pt-4">
-          <RateHeadline pair={pair} rate={new Big(series.summary.latest.rate)} />
+          <RateHeadline
+            pair={pair}
+            rate={new Big(series.summary.latest.rate)}
+            rateDate={series.summary.latest.date}
+          />
           <ChangeBadge summary={series.summary} range={range} />
           <RateChart pair={pair} summary={series.summary} />
         </View>

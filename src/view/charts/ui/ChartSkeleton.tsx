@@ -10,7 +10,7 @@ const AREA_PATH = 'M0,70C12,70 14,42 26,42S40,58 50,58S66,10 80,10S92,24 100,24V
 export function ChartSkeleton(): ReactNode {
   const colors = useThemeColors();
   return (
-    <View className="grow justify-between gap-7">
+    <View className="grow justify-between gap-6">
       <SkeletonBlock className="h-[22px] w-40" />
       <Skeleton>
         <Svg width="100%" height={176} viewBox="0 0 100 100" preserveAspectRatio="none">

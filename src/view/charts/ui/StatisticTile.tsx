@@ -20,11 +20,11 @@ export function StatisticTile({
   color,
 }: StatisticTileProps): ReactNode {
   return (
-    <Card accessible className="min-w-[31%] grow px-3.5 py-2.5">
-      <Text variant="caption" color="foreground-secondary">
+    <Card accessible className="flex-1 py-2.5 pl-3 pr-1.5">
+      <Text variant="footnote" color="foreground-secondary">
         {label}
       </Text>
-      <AmountText align="left" color={color}>
+      <AmountText variant="subheading" align="left" color={color}>
         {value}
       </AmountText>
       <Text variant="footnote" color="foreground-secondary">

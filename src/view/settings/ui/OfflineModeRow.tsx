@@ -1,6 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 
 import { useUpdateSettings } from '~/entity/settings';

@@ -21,13 +21,13 @@ export function CrosshairLabel({ point, plotWidth }: CrosshairLabelProps): React
   return (
     <View
       onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}
-      className="absolute bottom-full max-w-full rounded-[10px] bg-foreground px-2.5 py-1"
+      className="absolute bottom-full max-w-full flex-row flex-wrap gap-x-2 rounded-[10px] bg-foreground px-2.5 py-1"
       style={{ opacity: labelWidth > 0 ? 1 : 0, transform: [{ translateX }] }}>
+      <Text variant="caption-strong" color="background" style={{ fontVariant: ['tabular-nums'] }}>
+        {rate}
+      </Text>
       <Text variant="caption" color="background" style={{ fontVariant: ['tabular-nums'] }}>
-        <Text variant="caption-strong" color="background">
-          {rate}
-        </Text>
-        {` · ${date}`}
+        {date}
       </Text>
     </View>
   );

@@ -5,6 +5,9 @@ import { captureState } from '../support/captureState';
 import { getRow, openRowMenu, pressKeys } from '../support/convertPage';
 import { openApp } from '../support/openApp';
 
+// Rows slide to their positions when a variant changes their height.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 function createRates(ageMinutes, rateDates = {}) {
   return {
     base: 'USD',

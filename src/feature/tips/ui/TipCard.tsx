@@ -15,7 +15,7 @@ export function TipCard({ tip }: { tip: CurrentTip }): ReactNode {
   useAnnouncement(`${title}\n${message}`);
 
   return (
-    <Card className="shrink gap-4 p-5">
+    <Card className="shrink gap-4 border border-border p-5">
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1">
         <Text variant="caption" color="foreground-secondary">
           {t('tips.progress', { step: TIP_IDS.indexOf(tip.id) + 1, total: TIP_IDS.length })}
@@ -26,17 +26,8 @@ export function TipCard({ tip }: { tip: CurrentTip }): ReactNode {
         <Text color="foreground-secondary">{message}</Text>
       </ScrollView>
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={t('tips.skip')}
-          tone="neutral"
-          className="min-w-[36%] grow"
-          onPress={tip.skipTips}
-        />
-        <Button
-          label={t('common.continue')}
-          className="min-w-[36%] grow"
-          onPress={tip.showNextTip}
-        />
+        <Button label={t('tips.skip')} tone="neutral" className="grow" onPress={tip.skipTips} />
+        <Button label={t('common.continue')} className="grow" onPress={tip.showNextTip} />
       </View>
     </Card>
   );

@@ -33,10 +33,10 @@ export function TipOverlay({ tip }: { tip: CurrentTip }): ReactNode {
       className="absolute inset-0 justify-center">
       {spotlight && <SpotlightScrim spotlight={spotlight} />}
       <View className="py-3" style={placement?.cardStyle}>
+        <TipCard tip={tip} />
         {placement && (
           <TipArrow centerX={placement.arrowCenterX} pointsUp={placement.isBelowSpotlight} />
         )}
-        <TipCard tip={tip} />
       </View>
     </View>
   );

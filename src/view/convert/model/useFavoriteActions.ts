@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { MIN_FAVORITE_COUNT, useFavorites, useUpdateFavorites } from '~/entity/currency';
+import { moveToIndex } from '~/shared/lib/moveToIndex';
 import { showToast } from '~/shared/ui';
 
 interface FavoriteActions {
   moveFavorite(code: string, offset: number): void;
   removeFavorite(code: string): void;
-}
-
-function insertCodeAt(codes: string[], code: string, index: number): string[] {
-  const otherCodes = without(codes, code);
-  return [...otherCodes.slice(0, index), code, ...otherCodes.slice(index)];
 }
 
 export function useFavoriteActions(): FavoriteActions {
@@ -22,7 +18,7 @@ export function useFavoriteActions(): FavoriteActions {
 
   function moveFavorite(code: string, offset: number): void {
     const index = clamp(favorites.indexOf(code) + offset, 0, favorites.length - 1);
-    updateFavorites((codes) => insertCodeAt(codes, code, index));
+    updateFavorites((codes) => moveToIndex(codes, code, index));
     AccessibilityInfo.announceForAccessibility(
       t('convert.moved', { code, position: index + 1, total: favorites.length })
     );
@@ -39,7 +35,7 @@ export function useFavoriteActions(): FavoriteActions {
       message: t('convert.removed', { code }),
       action: {
         label: t('common.undo'),
-        onPress: () => updateFavorites((codes) => insertCodeAt(codes, code, index)),
+        onPress: () => updateFavorites((codes) => moveToIndex(codes, code, index)),
       },
     });
   }

@@ -1,27 +1,21 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCurrencyName } from '@core/currency/currencyNames';
-import { Icon, ListRow, ListSection, Sheet } from '~/shared/ui';
+import { RateNote, useQuoteLookup } from '~/feature/quote';
+import { Icon, ListRow, ListSection, ReturnToConvert, Sheet } from '~/shared/ui';
 
 import { currencyMenu, MENU_ITEMS } from '../model/currencyMenu';
 
 export function CurrencyMenuView(): ReactNode {
   const { t, i18n } = useTranslation();
+  const getQuote = useQuoteLookup();
   const { input, closeModal } = currencyMenu.useSession();
-  if (!input) return <Redirect href="/" />;
+  if (!input) return <ReturnToConvert />;
 
-  const { code, isBase, pair } = input;
-  const pairText = `${pair.from} → ${pair.to}`;
-  const detailsByAction = {
-    setBase: { accessory: isBase && <Icon name="checkmark" color="primary" /> },
-    editRule: { subtitle: pairText },
-    showChart: { subtitle: pairText },
-    remove: { accessory: null },
-  };
+  const quote = getQuote(input.pair);
   return (
-    <Sheet title={getCurrencyName(code, i18n.language)}>
+    <Sheet title={getCurrencyName(input.code, i18n.language)}>
       <ListSection>
         {MENU_ITEMS.map(({ action, labelKey, icon, tone }) => (
           <ListRow
@@ -29,11 +23,14 @@ export function CurrencyMenuView(): ReactNode {
             title={t(labelKey)}
             icon={icon}
             iconTone={tone}
+            accessory={
+              action === 'setBase' && input.isBase && <Icon name="checkmark" color="primary" />
+            }
             onPress={() => closeModal(action)}
-            {...detailsByAction[action]}
           />
         ))}
       </ListSection>
+      {quote && <RateNote quote={quote} />}
     </Sheet>
   );
 }

@@ -2,19 +2,15 @@ import { partition } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { useUpdateFavorites } from '~/entity/currency';
 import { TipTarget } from '~/feature/tips';
-import { playHaptic } from '~/shared/lib/playHaptic';
-import { RADII, TRANSITION } from '~/shared/theme';
+import { RADII } from '~/shared/theme';
+import { SortableList } from '~/shared/ui';
 
 import { CurrencyRow } from './row/CurrencyRow';
 import { useFavoriteRows } from '../model/useFavoriteRows';
 import { useRowActions } from '../model/useRowActions';
-
-const ROW_GAP = 8;
-const DRAGGED_ROW_SCALE = 1.03;
 
 interface FavoriteListProps {
   baseCode: string;
@@ -36,20 +32,10 @@ export const FavoriteList = memo(function FavoriteList({
   const updateFavorites = useUpdateFavorites();
 
   return (
-    <Sortable.Grid
+    <SortableList
       data={isBasePinned ? partition(rows, (row) => row.isBase).flat() : rows}
       keyExtractor={(row) => row.code}
-      rowGap={ROW_GAP}
-      customHandle
-      overDrag="vertical"
-      dragActivationDelay={0}
-      enableActiveItemSnap={false}
-      activeItemScale={DRAGGED_ROW_SCALE}
-      activationAnimationDuration={TRANSITION.duration}
-      dropAnimationDuration={TRANSITION.duration}
       scrollableRef={scrollViewRef}
-      onDragStart={playHaptic}
-      onOrderChange={playHaptic}
       onDragEnd={({ data }) => updateFavorites(() => data.map((row) => row.code))}
       renderItem={({ item: row, index }) => (
         <TipTarget

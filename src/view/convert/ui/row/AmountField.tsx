@@ -56,7 +56,7 @@ export function AmountField({ code, text, onFocus, onBlur }: AmountFieldProps): 
         variant="amount"
         color="primary"
         className="flex-1"
-        style={{ fontSize, fontVariant: ['tabular-nums'], textAlign: 'right' }}
+        style={{ fontSize, fontVariant: ['tabular-nums'], textAlign: prefix ? 'left' : 'right' }}
         placeholder={PLACEHOLDER}
         value={text}
         selection={selection}

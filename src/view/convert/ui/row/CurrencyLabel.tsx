@@ -43,11 +43,15 @@ export function CurrencyLabel({
       aria-selected={isBase}
       accessibilityActions={[{ name: 'activate', label: t('convert.editAmount') }, ...menuActions]}
       onAccessibilityAction={handleAccessibilityAction}
-      className="min-w-11 flex-1">
-      <Text variant="body-strong" numberOfLines={1}>
-        {code}
-      </Text>
-      <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+      className="grow">
+      <Text variant="body-strong">{code}</Text>
+      {/* The name overlays a blank line, so that only the code takes width from a long amount. */}
+      <Text variant="caption"> </Text>
+      <Text
+        variant="caption"
+        color="foreground-secondary"
+        numberOfLines={1}
+        className="absolute inset-x-0 bottom-0">
         {isHome ? `${name} · ${t('convert.home')}` : name}
       </Text>
     </View>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Flag } from '~/entity/currency';
-import { Text } from '~/shared/ui';
+import { DragHandle, Text } from '~/shared/ui';
 
 import { CurrencyLabel } from './CurrencyLabel';
-import { DragHandle } from './DragHandle';
 import { OldRateNote } from './OldRateNote';
 import { RowAmount } from './RowAmount';
 import type { FavoriteRow } from '../../model/useFavoriteRows';
@@ -61,9 +60,11 @@ export function CurrencyRow({
           {oldRateDate !== null && <OldRateNote rateDate={oldRateDate} />}
         </View>
       </Pressable>
-      {isDraggable && (
-        <DragHandle code={code} onMove={(offset) => actions.moveFavorite(code, offset)} />
-      )}
+      <DragHandle
+        label={t('convert.reorder', { code })}
+        isDisabled={!isDraggable}
+        onMove={(offset) => actions.moveFavorite(code, offset)}
+      />
     </View>
   );
 }

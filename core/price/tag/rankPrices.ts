@@ -1,4 +1,4 @@
-import type { PriceRole } from './roleKeywords';
+import { SECONDARY_ROLES, type PriceRole } from './roleKeywords';
 import type { PriceCandidate } from './tagPrice';
 import {
   BARE_INTEGER_WEIGHT,
@@ -10,7 +10,6 @@ import {
 } from './tagSettings';
 import { getBoxDistance } from '../boxes';
 
-const SECONDARY_ROLES: PriceRole[] = ['unit', 'former', 'extra'];
 /** Beside a member price, a "regular" price is what other shoppers pay. */
 const CONDITIONAL_PRICE_SUBSTITUTES: PriceRole[] = ['unconditional', 'current', 'former'];
 

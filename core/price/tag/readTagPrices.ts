@@ -9,16 +9,19 @@ import { joinSmallDigits } from './joinSmallDigits';
 import { joinWords } from './joinWords';
 import { rankPrices } from './rankPrices';
 import { restoreMergedCents } from './restoreMergedCents';
+import { SECONDARY_ROLES } from './roleKeywords';
 import { selectTagLines } from './selectTagLines';
 import type { PriceCandidate, TagPhrase, TagPrice } from './tagPrice';
-import { MIN_BARE_INTEGER_HEIGHT_RATIO } from './tagSettings';
+import { MAX_SMALL_PRINT_HEIGHT_RATIO } from './tagSettings';
 import { normalizeCharacters } from '../../text/normalizeCharacters';
 import type { TextBlock } from '../textBlock';
 
+/** An article number or a former price must not stand in for large print that is illegible. */
 function isSmallPrint({ isBareInteger, role, box }: PriceCandidate, blocks: TextBlock[]): boolean {
   const isMuchTallerNumber = (block: TextBlock): boolean =>
-    box.height < MIN_BARE_INTEGER_HEIGHT_RATIO * block.box.height && /\d/.test(block.text);
-  return isBareInteger && !role && blocks.some(isMuchTallerNumber);
+    box.height < MAX_SMALL_PRINT_HEIGHT_RATIO * block.box.height && /\d/.test(block.text);
+  const isSecondary = role ? SECONDARY_ROLES.includes(role) : isBareInteger;
+  return isSecondary && blocks.some(isMuchTallerNumber);
 }
 
 function createTagPrice(

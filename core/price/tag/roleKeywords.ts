@@ -10,6 +10,8 @@ export const PRICE_ROLES = [
 
 export type PriceRole = (typeof PRICE_ROLES)[number];
 
+export const SECONDARY_ROLES: PriceRole[] = ['unit', 'former', 'extra'];
+
 /** Each string is a comma-separated list. The last of a role has OCR's lookalike spellings. */
 export const ROLE_KEYWORDS: Record<PriceRole, string[]> = {
   // The price of a kilogram, a litre or another measure.

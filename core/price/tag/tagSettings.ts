@@ -10,13 +10,13 @@ export const MAX_CENTS_GAP = 0.6;
 export const MAX_SYMBOL_DISTANCE = 0.8;
 export const MAX_CAPTION_DISTANCE = 1.5;
 /** Text further from a price belongs to another tag. */
-export const MAX_TAG_DISTANCE = 4;
+export const MAX_TAG_DISTANCE = 5;
 
 /** Captions other than units precede their price, so one below a price counts as further away. */
 export const TRAILING_CAPTION_PENALTY = 2;
 
-/** Beside a taller number, a bare integer below this share of its height is an article number. */
-export const MIN_BARE_INTEGER_HEIGHT_RATIO = 0.6;
+/** A number below this share of the height of another one is small print. */
+export const MAX_SMALL_PRINT_HEIGHT_RATIO = 0.6;
 
 /** A price's prominence is its height times these weights. */
 export const BARE_INTEGER_WEIGHT = 0.7;

@@ -156,9 +156,12 @@ describe('readTagPrices', () => {
       expect(readAmounts(createBlocks(['2.49', 0, 0, 40], ['5.99', 600, 0, 36]))).toEqual([2.49]);
     });
 
-    it('does not fall back to an article number when the large print is illegible', () => {
-      expect(readAmounts(createBlocks(['Z8x', 0, 0, 80], ['123780', 0, 100, 20]))).toEqual([]);
-    });
+    it.each(['123780', 'Was $320'])(
+      'does not fall back to %s when the large print is illegible',
+      (text) => {
+        expect(readAmounts(createBlocks(['Z8x', 0, 0, 80], [text, 0, 100, 20]))).toEqual([]);
+      }
+    );
   });
 
   describe('single words', () => {

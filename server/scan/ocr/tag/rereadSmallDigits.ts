@@ -2,6 +2,7 @@ import type { BoundingBox } from '@core/api/scan';
 import { getRight, mergeBoxes } from '@core/price/boxes';
 import { formatSmallDigits } from '@core/price/notation/formatSmallDigits';
 import type { TextBlock } from '@core/price/textBlock';
+import { normalizeCharacters } from '@core/text/normalizeCharacters';
 
 import type { OcrBlock, RecognizedText } from '../OcrPage';
 import { cropLine, type LineCrop } from './cropLine';
@@ -29,8 +30,10 @@ async function readSizeStep(
   page: TagPage
 ): Promise<TextBlock | null> {
   const { glyphs, backgroundLevel } = findGlyphs(crop, minInkCoverage);
-  const readGlyphs = async (box: BoundingBox): Promise<RecognizedText> =>
-    page.recognizeLine(await isolateGlyphs(crop, box, backgroundLevel));
+  const readGlyphs = async (box: BoundingBox): Promise<RecognizedText> => {
+    const line = await page.recognizeLine(await isolateGlyphs(crop, box, backgroundLevel));
+    return { ...line, text: normalizeCharacters(line.text) };
+  };
 
   for (const { largeBox, smallBox } of findSizeSteps(glyphs, crop.textBox)) {
     const smallText = await readGlyphs(smallBox);

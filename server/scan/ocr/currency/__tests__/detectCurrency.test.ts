@@ -24,6 +24,7 @@ describe('detectCurrency', () => {
         '45.000d|60.000d': 'VND',
         '980月|650月': 'JPY',
         '149|PYE': 'RUB',
+        '本体 198元|税込 213': 'JPY',
         'RS 19,99|Preco': 'BRL',
       },
       'a script': { '김치찌개|9,000': 'KRW', 'ผัดไทย|80': 'THB', 'ラーメン|980': 'JPY' },
@@ -56,6 +57,7 @@ describe('detectCurrency', () => {
     ['$12', 'USD'],
     ['£12', 'GBP'],
     ['12元', 'CNY'],
+    ['Rs 120', 'INR'],
     ['Singapore noodles $12', 'USD'],
   ])('takes the usual meaning of the shared symbol in "%s"', (lines, expected) => {
     expect(detectInLines(lines)).toBe(expected);

@@ -75,7 +75,10 @@ const MISREAD_SIGNS: PatternTable = {
 };
 
 /** Before a decimal comma, RS is a misread R$ and not the rupee. */
-const MISREAD_PRICES: PatternTable = { BRL: /RS ?\d[\d.]{0,6},\d\d\b/ };
+const MISREAD_PRICES: PatternTable = { BRL: /R[Ss] ?\d[\d.]{0,6},\d\d\b/ };
+
+/** R$ and 円 are also read as real symbols, which win unless the rest of the text disagrees. */
+const LOOKALIKE_SYMBOLS: PatternTable = { BRL: /\bR[Ss] ?\d\d/, JPY: /\d\d元/ };
 
 const PHONE_FORMATS: PatternTable = {
   'USD CAD': /(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d[-.])[2-9]\d\d[-.]\d{4}(?![\d-])/,
@@ -97,7 +100,7 @@ export const TEXT_PATTERNS = [
   { weight: PRICE_SYMBOL_WEIGHT, tables: [MISREAD_PRICES] },
   {
     weight: STRONG_WEIGHT,
-    tables: [SCRIPTS, POSTAL_CODES, TAX_NUMBERS, PRICE_FORMATS, MISREAD_WORDS],
+    tables: [SCRIPTS, POSTAL_CODES, TAX_NUMBERS, PRICE_FORMATS, MISREAD_WORDS, LOOKALIKE_SYMBOLS],
   },
   { weight: WEAK_WEIGHT, tables: [MISREAD_SIGNS, PHONE_FORMATS, SHARED_TRAITS] },
   { weight: FORMAT_WEIGHT, tables: [NUMBER_FORMATS] },

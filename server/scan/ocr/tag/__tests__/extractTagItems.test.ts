@@ -58,6 +58,12 @@ describe('extractTagItems', () => {
     expect(await extractAmounts(page)).toEqual([59.9]);
   });
 
+  it('accepts a widened digit that is read as its full-width form', async () => {
+    const page = createPage({ blocks: [{ text: '5990' }], readings: ['90', '5９'] });
+
+    expect(await extractAmounts(page)).toEqual([59.9]);
+  });
+
   it('keeps an integer whose digits have one size', async () => {
     const glyphs = [...LARGE_GLYPHS, ...RAISED_GLYPHS.map((box) => ({ ...box, height: 100 }))];
 

@@ -6,7 +6,7 @@ import { SegmentThumb } from './SegmentThumb';
 import { Text } from './Text';
 
 /** Divided equally among the segments; a longer label widens its own segment. */
-const MIN_TRACK_WIDTH = 264;
+const MIN_TRACK_WIDTH = 240;
 /** Caps a segment's share, so that two segments fit beside a button on a 320-point screen. */
 const MAX_SEGMENT_SHARE = 112;
 
@@ -59,7 +59,7 @@ export function SegmentedControl<Value extends string>({
                   setWidthsByValue((widths) => ({ ...widths, [option.value]: layout.width }))
                 }
                 style={{ minWidth: Math.min(MIN_TRACK_WIDTH / options.length, MAX_SEGMENT_SHARE) }}
-                className="min-h-11 grow flex-row items-center justify-center gap-0.5 p-2 active:opacity-70">
+                className="min-h-11 grow flex-row items-center justify-center gap-0.5 px-1.5 py-2 active:opacity-70">
                 <Text variant="label" color={color} numberOfLines={1}>
                   {option.label}
                 </Text>

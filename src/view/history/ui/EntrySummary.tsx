@@ -32,7 +32,7 @@ export function EntrySummary({ entry }: { entry: HistoryListEntry }): ReactNode 
         <Text variant="body-strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="foreground-secondary" numberOfLines={2}>
+        <Text variant="caption" color="foreground-secondary" numberOfLines={3}>
           {[detail, formatDate(createdAt, 'time', locale)].filter(Boolean).join(' · ')}
         </Text>
       </View>

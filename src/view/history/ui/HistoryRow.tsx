@@ -23,13 +23,9 @@ export function HistoryRow({ entry, onDelete }: HistoryRowProps): ReactNode {
     swipeableRef.current?.reset()
   );
 
-  function handlePress(): void {
-    if (isOpen) {
-      swipeableRef.current?.close();
-    } else {
-      const pathname = entry.type === 'conversion' ? '/conversion' : '/scan-result';
-      router.navigate({ pathname, params: { id: entry.id } });
-    }
+  function openDetail(): void {
+    const pathname = entry.type === 'conversion' ? '/conversion' : '/scan-result';
+    router.navigate({ pathname, params: { id: entry.id } });
   }
 
   function renderDeleteButton(): ReactNode {
@@ -58,7 +54,8 @@ export function HistoryRow({ entry, onDelete }: HistoryRowProps): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={handlePress}
+        onPressIn={isOpen ? () => swipeableRef.current?.close() : undefined}
+        onPress={isOpen ? undefined : openDetail}
         className="bg-surface active:bg-surface-subtle">
         <EntrySummary entry={entry} />
       </Pressable>

@@ -38,6 +38,9 @@ function addIosStrings(config) {
     filepath: CATALOG_FILE_NAME,
     isBuildFile: true,
   });
+  // The xcode package predates string catalogs. `hasFile` returns the file's reference.
+  project.hasFile(CATALOG_FILE_NAME).lastKnownFileType = 'text.json.xcstrings';
+  for (const locale of Object.keys(config.locales)) project.addKnownRegion(locale);
   return config;
 }
 

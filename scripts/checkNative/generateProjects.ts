@@ -5,7 +5,7 @@ import { runExpo } from './runExpo';
 
 /** What prebuild writes to. */
 const COPIED_PATHS = ['package.json'];
-const LINKED_PATHS = ['app.config.js', 'node_modules'];
+const LINKED_PATHS = ['app.config.js', 'node_modules', 'scripts'];
 
 /** Runs prebuild in `projectDirectory`, which leaves the working tree and its ios/ and android/ as they are. */
 export function generateProjects(projectDirectory: string): void {
@@ -13,5 +13,5 @@ export function generateProjects(projectDirectory: string): void {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   for (const name of LINKED_PATHS)
     symlinkSync(path.resolve(name), path.join(projectDirectory, name));
-  runExpo(['prebuild', projectDirectory, '--no-install']);
+  runExpo(['prebuild', '--no-install'], projectDirectory);
 }

@@ -27,6 +27,8 @@ const RATES = {
 const PAIR_CODES = ['EURUSD', 'USDJPY', 'GBPUSD', 'USDTHB', 'CHFUSD', 'USDMXN', 'USDINR', 'USDXOF'];
 const HISTORY_DAY_COUNT = 30;
 
+export const TEST_RATES = { base: 'USD', rates: RATES, rateDates: {}, fetchedAt: FETCHED_AT };
+
 /** A wavy series up to yesterday. `rate` is 0.31% above its last point, or 0.12% below. */
 function createHistory(rate, isRising) {
   const previousRate = rate / (isRising ? 1.0031 : 0.9988);
@@ -62,6 +64,7 @@ export function createTestSnapshot({
   isPro = true,
   expiresAt = null,
   hasHistory = true,
+  changedRates = {},
   ...overrides
 } = {}) {
   const pairs = pairCodes.map(parsePairCode).map(({ from, to }, index) => ({
@@ -70,7 +73,7 @@ export function createTestSnapshot({
     history: hasHistory ? createHistory(RATES[to] / RATES[from], index % 2 === 0) : [],
   }));
   return buildWidgetSnapshot({
-    rates: { base: 'USD', rates: RATES, rateDates: {}, fetchedAt: FETCHED_AT },
+    rates: { ...TEST_RATES, rates: { ...RATES, ...changedRates } },
     pairs,
     homeCurrency: 'USD',
     rules: [],

@@ -37,10 +37,11 @@ export function placeIosWidget(
   return {
     render,
     findViews,
-    getRootModifier,
     getTimeline: () => timeline,
     getTexts: () => findViews('TextView').map(({ props }) => props.text.replace(/\s/g, ' ')),
     getUrl: () => getRootModifier('widgetURL').url,
+    getLinkUrls: () => findViews('LinkView').map(({ props }) => props.destination),
+    getBackgroundColor: () => getRootModifier('containerBackground').style.color,
     publishSnapshot: (snapshot) => updateTimeline({ kind, widget }, snapshot, flagUris, now),
     setTime: (date) => (now = new Date(date)),
     pressKeys(targets) {

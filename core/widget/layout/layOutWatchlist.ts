@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { createBoldText, createCaption, createFlexibleCell, createRoot } from './commonNodes';
 import { describeNodes } from './describeNodes';
 import { createChangeText, createPairHeading } from './pairNodes';
@@ -7,9 +9,9 @@ import { MAX_WIDGET_PAIR_COUNT } from '../widgetCatalog';
 import type { WidgetPair } from '../widgetSnapshot';
 import { APP_URL, getChartUrl } from '../widgetUrls';
 
-const MEDIUM_ROW_COUNT = 4;
+const ROW_COUNTS = { medium: { min: 3, max: 4 }, large: { min: 6, max: MAX_WIDGET_PAIR_COUNT } };
 
-/** Fills up a short list, so that its rows keep their height. */
+/** Pads a short list, so that its rows do not spread far apart. */
 const EMPTY_ROW: StackNode = { type: 'row', width: 'fill', height: 'fill', children: [] };
 
 function createRow(pair: WidgetPair): StackNode {
@@ -24,7 +26,8 @@ function createRow(pair: WidgetPair): StackNode {
 }
 
 export function layOutWatchlist({ snapshot, size, updateText }: LayoutContext): WidgetLayout {
-  const rowCount = size === 'large' ? MAX_WIDGET_PAIR_COUNT : MEDIUM_ROW_COUNT;
+  const { min, max } = size === 'large' ? ROW_COUNTS.large : ROW_COUNTS.medium;
+  const rowCount = clamp(snapshot.pairs.length, min, max);
   const rows = Array.from({ length: rowCount }, (_, index) => {
     const pair = snapshot.pairs[index];
     return pair ? createRow(pair) : EMPTY_ROW;

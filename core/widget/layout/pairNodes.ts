@@ -23,7 +23,7 @@ function createFlag(currencyCode: string): WidgetNode {
     align: 'center',
     background: 'primary-subtle',
     radius: FLAG_SIZE / 2,
-    children: [createBoldText('¤', 14, 'primary')],
+    children: [{ type: 'icon', name: 'globe', size: 14 }],
   };
 }
 

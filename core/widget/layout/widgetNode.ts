@@ -59,7 +59,7 @@ interface FlagNode {
 
 export interface IconNode {
   type: 'icon';
-  name: 'lock' | 'scan' | 'swap';
+  name: 'globe' | 'lock' | 'scan' | 'swap';
   size: number;
 }
 

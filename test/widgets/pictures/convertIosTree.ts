@@ -5,7 +5,12 @@ import { createIconSvg } from '~/platform/homeWidget/android/createIconSvg';
 import { createElementHtml } from './createElementHtml';
 
 const ALIGNMENTS = { leading: 'flex-start', center: 'center', trailing: 'flex-end' };
-const ICON_NAMES = { 'lock.fill': 'lock', viewfinder: 'scan', 'arrow.up.arrow.down': 'swap' };
+const ICON_NAMES = {
+  globe: 'globe',
+  'lock.fill': 'lock',
+  viewfinder: 'scan',
+  'arrow.up.arrow.down': 'swap',
+};
 
 function convertChart({ data, areaStyle, lineStyle }) {
   const points = data.map(({ x, y }) => `${x},${1 - y}`).join(' ');

@@ -2,6 +2,7 @@ import type { IconNode } from '@core/widget/layout/widgetNode';
 
 /** Paths on a 24-unit grid. */
 const ICON_PATHS: Record<IconNode['name'], { stroked: string; filled?: string }> = {
+  globe: { stroked: 'M2 12a10 10 0 0 0 20 0a10 10 0 0 0-20 0h20M12 2q-9 10 0 20q9-10 0-20' },
   lock: { stroked: 'M8 11V7a4 4 0 0 1 8 0v4', filled: 'M5.5 11h13v10h-13z' },
   scan: {
     stroked: 'M3 8V3h5M16 3h5v5M21 16v5h-5M8 21H3v-5',

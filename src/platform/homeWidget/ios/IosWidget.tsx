@@ -33,6 +33,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
+import type { WidgetLayout } from '@core/widget/layout/widgetLayout';
 import type { ChartNode, StackNode, TextNode, WidgetNode } from '@core/widget/layout/widgetNode';
 import type { WidgetConversion } from '@core/widget/widgetSnapshot';
 
@@ -51,7 +52,7 @@ export function IosWidget(
   const pairIndex = Number(environment.configuration?.pair.replace('pair', '')) - 1;
   const pair = content?.pairs[pairIndex] ?? content?.pairs[0];
   const pairCode = pair?.pairCode ?? '';
-  const pages = pair?.pagesByFamily[environment.widgetFamily] ?? [];
+  const pages: WidgetLayout[] = JSON.parse(pair?.pagesByFamily[environment.widgetFamily] ?? '[]');
   const { input, pageIndex } = statesByPairCode?.[pairCode] ?? { input: '0', pageIndex: 0 };
   const layout = pages[pageIndex % pages.length];
   if (!content || !layout) {
@@ -63,7 +64,7 @@ export function IosWidget(
     );
   }
 
-  const { palettes, flagUris, numberFormat, youPayText, inputPattern } = content;
+  const { palettes, symbolNames, flagUris, numberFormat, youPayText, inputPattern } = content;
   const isTinted = environment.widgetRenderingMode !== 'fullColor';
   const colors = palettes[isTinted ? 'tinted' : (environment.colorScheme ?? 'light')];
 
@@ -177,12 +178,7 @@ export function IosWidget(
     if (node.type === 'chart') return renderChart(node);
     if (node.type === 'spacer') return <Spacer minLength={0} />;
     if (node.type === 'icon') {
-      const symbols = {
-        lock: 'lock.fill',
-        scan: 'viewfinder',
-        swap: 'arrow.up.arrow.down',
-      } as const;
-      return <Image systemName={symbols[node.name]} size={node.size} color={colors.primary} />;
+      return <Image systemName={symbolNames[node.name]} size={node.size} color={colors.primary} />;
     }
     const flagFrame = frame({ width: node.size, height: node.size });
     const modifiers = [resizable(), widgetAccentedRenderingMode('fullColor'), flagFrame];

@@ -9,6 +9,13 @@ import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
 import type { IosWidgetContent, PairLayouts } from './iosWidgetProps';
 import { WIDGET_PALETTES } from './widgetPalettes';
 
+const SYMBOL_NAMES = {
+  globe: 'globe',
+  lock: 'lock.fill',
+  scan: 'viewfinder',
+  swap: 'arrow.up.arrow.down',
+} as const;
+
 /** Lays `kind` out for every pair, size and page, since the app cannot see which ones are placed. */
 export function buildIosContent(
   kind: WidgetKind,
@@ -25,7 +32,7 @@ export function buildIosContent(
       const pages = range(pageCount).map((pageIndex) =>
         layOutWidget(snapshot, { ...widget, pageIndex }, date)
       );
-      return [iosFamily, pages];
+      return [iosFamily, JSON.stringify(pages)];
     });
     const pair = snapshot.pairs[pairIndex];
     return {
@@ -38,6 +45,7 @@ export function buildIosContent(
   return {
     pairs: range(pairCount).map(layOutPair),
     palettes: WIDGET_PALETTES,
+    symbolNames: SYMBOL_NAMES,
     flagUris,
     numberFormat: snapshot.numberFormat,
     youPayText: snapshot.texts.youPay,

@@ -1,6 +1,7 @@
+import type { ImageProps } from '@expo/ui/swift-ui';
+
 import type { WidgetState } from '@core/widget/applyWidgetKey';
-import type { WidgetLayout } from '@core/widget/layout/widgetLayout';
-import type { WidgetColor } from '@core/widget/layout/widgetNode';
+import type { IconNode, WidgetColor } from '@core/widget/layout/widgetNode';
 import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
 
 /** A configuration is a static enum, so it holds a position in the list: `pair1` to `pair8`. */
@@ -10,13 +11,14 @@ export interface IosWidgetConfiguration {
 
 export interface PairLayouts {
   pairCode: string;
-  /** The pages for each WidgetKit family. */
-  pagesByFamily: Record<string, WidgetLayout[]>;
+  /** A `WidgetLayout[]` for each WidgetKit family, as JSON, so that a key press parses only one. */
+  pagesByFamily: Record<string, string>;
 }
 
 export interface IosWidgetContent {
   pairs: PairLayouts[];
   palettes: Record<'light' | 'dark' | 'tinted', Record<WidgetColor, string>>;
+  symbolNames: Record<IconNode['name'], ImageProps['systemName']>;
   flagUris: Record<string, string>;
   numberFormat: WidgetSnapshot['numberFormat'];
   youPayText: string;

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { isEqual } from 'es-toolkit';
 import { createWidget } from 'expo-widgets';
 
 import { WIDGET_KINDS, WIDGETS } from '@core/widget/widgetCatalog';
@@ -9,6 +10,7 @@ import { shareFlags } from './shareFlags';
 import { updateTimeline, type RegisteredWidget } from './updateTimeline';
 
 let registeredWidgets: RegisteredWidget[] = [];
+let scheduledSnapshot: WidgetSnapshot | undefined;
 
 /** Keeps an update that waits for a flag from overwriting a later one. */
 const updateMutex = new Mutex();
@@ -23,9 +25,12 @@ export function registerIosWidgets(): void {
 
 export function updateIosWidgets(snapshot: WidgetSnapshot): Promise<void> {
   return updateMutex.runExclusive(async () => {
+    if (isEqual(snapshot, scheduledSnapshot)) return;
+
     const flagUris = await shareFlags(snapshot.pairs);
     for (const registeredWidget of registeredWidgets) {
       await updateTimeline(registeredWidget, snapshot, flagUris, new Date());
     }
+    scheduledSnapshot = snapshot;
   });
 }

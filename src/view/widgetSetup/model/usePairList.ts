@@ -1,4 +1,4 @@
-import { uniq, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,6 +9,7 @@ import {
 } from '@core/currency/currencyPair';
 import { updateSettings, useSettings } from '~/entity/settings';
 import { useWidgetPairs } from '~/feature/widgetSnapshot';
+import { moveToIndex } from '~/shared/lib/moveToIndex';
 import { useStorageMutation } from '~/shared/services';
 import { showToast } from '~/shared/ui';
 
@@ -30,7 +31,7 @@ export function usePairList(): PairList {
   const pairCodes = useWidgetPairs().map(formatPairCode);
 
   function savePairs(nextCodes: string[]): void {
-    saveSettings({ widgetPairs: uniq(nextCodes) });
+    saveSettings({ widgetPairs: nextCodes });
   }
 
   function saveWithUndo(nextCodes: string[] | null, message: string): void {
@@ -39,9 +40,7 @@ export function usePairList(): PairList {
   }
 
   function movePair(pairCode: string, offset: number): void {
-    const nextCodes = without(pairCodes, pairCode);
-    nextCodes.splice(Math.max(0, pairCodes.indexOf(pairCode) + offset), 0, pairCode);
-    savePairs(nextCodes);
+    savePairs(moveToIndex(pairCodes, pairCode, Math.max(0, pairCodes.indexOf(pairCode) + offset)));
   }
 
   /** When the reverse is listed too, the two exchange positions. */

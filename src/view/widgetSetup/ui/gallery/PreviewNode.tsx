@@ -11,7 +11,12 @@ import { Icon, PressableScale } from '~/shared/ui';
 
 import { PreviewText } from './PreviewText';
 
-const ICONS = { lock: 'lock-closed', scan: 'scan', swap: 'swap-vertical' } as const;
+const ICONS = {
+  globe: 'globe-outline',
+  lock: 'lock-closed',
+  scan: 'scan',
+  swap: 'swap-vertical',
+} as const;
 
 interface PreviewNodeProps {
   node: WidgetNode;

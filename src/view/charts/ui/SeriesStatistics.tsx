@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +20,9 @@ export function SeriesStatistics({ summary }: { summary?: SeriesSummary }): Reac
   const max = summary && formatPoint(summary.max);
   const change = summary && {
     value: formatPercentChange(summary.changePercent, locale),
-    detail: t('charts.fromRate', formatPoint(summary.first)),
+    detail: t('charts.inDays', {
+      count: dayjs(summary.latest.date).diff(summary.first.date, 'day'),
+    }),
     color: getChangeAppearance(summary.changePercent).color,
   };
   return (

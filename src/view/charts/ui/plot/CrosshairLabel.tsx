@@ -7,6 +7,9 @@ import { Text } from '~/shared/ui';
 import type { PlotPoint } from '../../model/buildChartGeometry';
 import { usePointFormatter } from '../../model/usePointFormatter';
 
+/** At either end of the plot, the marker's line must meet the label inside its rounded corner. */
+const MAX_OVERFLOW = 10;
+
 interface CrosshairLabelProps {
   point: PlotPoint;
   plotWidth: number;
@@ -17,7 +20,11 @@ export function CrosshairLabel({ point, plotWidth }: CrosshairLabelProps): React
   const formatPoint = usePointFormatter();
   const [labelWidth, setLabelWidth] = useState(0);
   const { rate, date } = formatPoint(point);
-  const translateX = clamp(point.x - labelWidth / 2, 0, plotWidth - labelWidth);
+  const translateX = clamp(
+    point.x - labelWidth / 2,
+    -MAX_OVERFLOW,
+    plotWidth - labelWidth + MAX_OVERFLOW
+  );
   return (
     <View
       onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}

@@ -27,7 +27,12 @@ describe('detectCurrency', () => {
         '本体 198元|税込 213': 'JPY',
         'RS 19,99|Preco': 'BRL',
       },
-      'a script': { '김치찌개|9,000': 'KRW', 'ผัดไทย|80': 'THB', 'ラーメン|980': 'JPY' },
+      'a script': {
+        '김치찌개|9,000': 'KRW',
+        'ผัดไทย|80': 'THB',
+        'ラーメン|980': 'JPY',
+        '烤鸭|¥38': 'CNY',
+      },
       'the words of a language': { 'Celkem|Dekujeme': 'CZK', 'Summe 12,50|Vielen Dank': 'EUR' },
       'a tax term': { 'CGST 2.5%': 'INR', '$19.78|TVQ': 'CAD', 'Herav MVA|49 kr': 'NOK' },
       'a phone prefix': { 'Tel +852 2555 0100|$68': 'HKD', '+351 21 555 0100': 'EUR' },

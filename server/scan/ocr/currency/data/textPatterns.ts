@@ -85,6 +85,8 @@ const PHONE_FORMATS: PatternTable = {
 };
 
 const SHARED_TRAITS: PatternTable = {
+  // Characters that Japanese lacks, without those that OCR substitutes for kanji (烧, 鸡, 鲜).
+  CNY: /[汤酱虾鸭饭盖饼锅肠萝丝卤饮馆馒树宫蛋炖烤咖啡啤份蒜菇笋们这优买卖]/g,
   'VND IDR KRW LAK KHR CLP COP PYG': /(?<![\d.,])[1-9]\d{0,2}[.,]\d[089]0(?![.,]?\d)/,
   VND: /[ạảấầậắặẹếềệịọốồộớờợụủứừựữ]/iu,
 };

@@ -2,26 +2,16 @@ import { test } from '@playwright/test';
 
 import { SAMPLE_SCANS } from '../../dev/backend/sampleScans';
 import { captureState } from '../support/captureState';
-import { openApp } from '../support/openApp';
-import { scanSamplePhoto } from '../support/scanPhoto';
+import { openScanResult } from '../support/scanPhoto';
 
 const CARD_RULE = { to: 'USD', name: 'Visa card', feePct: '2.5' };
-
-async function openResult(page, kind, { response = {}, ...appOptions } = {}) {
-  await openApp(page, '/scan', appOptions);
-  await page.route('**/scan', (route) =>
-    route.fulfill({ json: { ...SAMPLE_SCANS[kind], ...response } })
-  );
-  await scanSamplePhoto(page, kind);
-  await page.getByRole('button', { name: 'Save to History' }).waitFor();
-}
 
 function clickButton(page, name) {
   return page.getByRole('button', { name }).click();
 }
 
 test('tag, discard question and saved', async ({ page }) => {
-  await openResult(page, 'tag', { rules: [{ ...CARD_RULE, from: 'JPY' }] });
+  await openScanResult(page, 'tag', { rules: [{ ...CARD_RULE, from: 'JPY' }] });
   await captureState(page, 'result-tag');
 
   await clickButton(page, 'Back');
@@ -33,7 +23,7 @@ test('tag, discard question and saved', async ({ page }) => {
 });
 
 test('receipt, line editing and totals mismatch', async ({ page }) => {
-  await openResult(page, 'receipt', { rules: [{ ...CARD_RULE, from: 'EUR' }] });
+  await openScanResult(page, 'receipt', { rules: [{ ...CARD_RULE, from: 'EUR' }] });
   await captureState(page, 'result-receipt');
 
   await clickButton(page, 'Tiramisù');
@@ -44,7 +34,7 @@ test('receipt, line editing and totals mismatch', async ({ page }) => {
 });
 
 test('translated menu and order', async ({ page }) => {
-  await openResult(page, 'menu', { rules: [{ ...CARD_RULE, from: 'JPY' }] });
+  await openScanResult(page, 'menu', { rules: [{ ...CARD_RULE, from: 'JPY' }] });
   await page.getByRole('button', { name: 'Add one Soy sauce ramen' }).dblclick();
   await clickButton(page, 'Add one Pan-fried gyoza');
   await captureState(page, 'result-menu');
@@ -56,7 +46,7 @@ test('translated menu and order', async ({ page }) => {
 test('partial translation and translation off', async ({ page }) => {
   const [riceBowl, ...otherItems] = SAMPLE_SCANS.menu.items.slice(3);
   const unreadItem = { ...riceBowl, label: '', translatedLabel: null, description: undefined };
-  await openResult(page, 'menu', {
+  await openScanResult(page, 'menu', {
     response: { items: [unreadItem, ...otherItems] },
     settings: { language: 'nl' },
   });
@@ -68,7 +58,7 @@ test('partial translation and translation off', async ({ page }) => {
 });
 
 test('photo viewer', async ({ page }) => {
-  await openResult(page, 'menu');
+  await openScanResult(page, 'menu');
   await clickButton(page, 'Open photo');
   await captureState(page, 'result-photo-viewer');
 
@@ -77,7 +67,7 @@ test('photo viewer', async ({ page }) => {
 });
 
 test('unknown currency and omitted thousands', async ({ page }) => {
-  await openResult(page, 'menu', {
+  await openScanResult(page, 'menu', {
     response: { sourceCurrency: null },
     settings: { lastSourceCurrency: 'VND' },
   });
@@ -89,7 +79,7 @@ test('unknown currency and omitted thousands', async ({ page }) => {
 
 test('no rates', async ({ page }) => {
   await page.route('**/rates', (route) => route.abort());
-  await openResult(page, 'receipt', {
+  await openScanResult(page, 'receipt', {
     response: { totals: { subtotal: null, tax: null, tip: null, total: null } },
   });
   await captureState(page, 'result-no-rates');

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { openApp } from './openApp';
+import { SAMPLE_SCANS } from '../../dev/backend/sampleScans';
+
 const SAMPLES_DIRECTORY = `${__dirname}/../../dev/samples`;
 
 /** Picks a sample photo from the library on the Scan tab, and waits for the review screen. */
@@ -13,4 +16,14 @@ export async function pickSamplePhoto(page: Page, sampleName: string) {
 export async function scanSamplePhoto(page: Page, sampleName: string) {
   await pickSamplePhoto(page, sampleName);
   await page.getByRole('button', { name: 'Read prices' }).click();
+}
+
+/** Scans the sample photo of `kind`, answered by its sample scan with `response` merged in. */
+export async function openScanResult(page, kind, { response = {}, ...appOptions } = {}) {
+  await openApp(page, '/scan', appOptions);
+  await page.route('**/scan', (route) =>
+    route.fulfill({ json: { ...SAMPLE_SCANS[kind], ...response } })
+  );
+  await scanSamplePhoto(page, kind);
+  await page.getByRole('button', { name: 'Save to History' }).waitFor();
 }

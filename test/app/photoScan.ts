@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { pressButton } from './interactions';
@@ -48,5 +48,7 @@ export async function renderScanResult(kind, { response, ...appOptions } = {}) {
   const services = await renderApp('/scan', appOptions);
   await scanLibraryPhoto();
   await screen.findByText('Save to History');
+  // FlashList finishes its first layout in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
   return services;
 }

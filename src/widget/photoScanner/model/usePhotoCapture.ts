@@ -20,10 +20,10 @@ export function usePhotoCapture(onCapture?: () => void): PhotoCapture {
   const { photoStore } = useServices();
   const isOnline = useIsOnline();
   const requestAccess = useRequestAccess();
-  const { status, requestPermission } = useCameraPermission();
+  const { status, canAskAgain, requestPermission } = useCameraPermission();
 
   async function requestCamera(): Promise<boolean> {
-    if (status !== 'denied') return requestPermission();
+    if (status !== 'denied' || canAskAgain) return requestPermission();
     showToast({ message: t('scan.cameraDenied'), isError: true });
     return false;
   }

@@ -17,12 +17,12 @@ export function IllustratedDish({ name, price, rowIndex }: IllustratedDishProps)
   const colors = useThemeColors();
   const { width, height } = measurePriceChip(price, 'medium', 1);
   const chipX = ROW.right - width;
-  const textProps = { y: ROW.baselineOffset, fontSize: 16, fontWeight: '600' };
+  const textProps = { y: ROW.baselineOffset, fontFamily: 'Inter', fontSize: 16, fontWeight: '600' };
   return (
     <G
       fill={colors['on-highlight']}
       transform={`translate(0 ${ROW.firstCenterY + rowIndex * ROW.spacing})`}>
-      <Text x={ROW.left} fontFamily="serif" {...textProps}>
+      <Text x={ROW.left} {...textProps}>
         {name}
       </Text>
       <Rect
@@ -33,7 +33,7 @@ export function IllustratedDish({ name, price, rowIndex }: IllustratedDishProps)
         rx={11}
         fill={colors.highlight}
       />
-      <Text x={chipX + width / 2} fontFamily="Inter" textAnchor="middle" {...textProps}>
+      <Text x={chipX + width / 2} textAnchor="middle" {...textProps}>
         {price}
       </Text>
     </G>

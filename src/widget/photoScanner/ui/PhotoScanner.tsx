@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { CameraDeniedMessage, useCameraPermission } from '~/feature/cameraPermission';
 import { useIsOnline } from '~/shared/lib/useIsOnline';
-import { Button, Screen, StateMessage, TabHeader } from '~/shared/ui';
+import { Screen, StateMessage, TabHeader } from '~/shared/ui';
 
+import { CaptureButtons } from './CaptureButtons';
 import { QuotaBadge } from './QuotaBadge';
 import { ScanIntroduction } from './ScanIntroduction';
-import { usePhotoCapture } from '../model/usePhotoCapture';
 
 interface PhotoScannerProps {
   modeSelector: ReactNode;
@@ -19,15 +19,14 @@ interface PhotoScannerProps {
 export function PhotoScanner({ modeSelector, onUseLive }: PhotoScannerProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const isCameraDenied = useCameraPermission().status === 'denied';
-  const { capturePhoto, activeSource } = usePhotoCapture(() => router.navigate('/photo-review'));
-  const isDisabled = !isOnline || activeSource !== null;
 
   const onlineContent = isCameraDenied ? <CameraDeniedMessage /> : <ScanIntroduction />;
   return (
     <Screen>
       <TabHeader title={t('common.tabs.scan')} accessory={<QuotaBadge />} />
-      <ScrollView contentContainerClassName="grow gap-3 px-4">
+      <ScrollView contentContainerClassName="grow gap-3 px-4 pb-4">
         {modeSelector}
         {isOnline ? (
           onlineContent
@@ -35,31 +34,14 @@ export function PhotoScanner({ modeSelector, onUseLive }: PhotoScannerProps): Re
           <StateMessage
             icon="cloud-offline-outline"
             tone="warning"
+            isAnnounced={isFocused}
             title={t('scan.offlineTitle')}
             message={t('scan.offlineMessage')}
             action={{ label: t('scan.useLive'), icon: 'scan', onPress: onUseLive }}
           />
         )}
+        <CaptureButtons hasCameraButton={!isCameraDenied} />
       </ScrollView>
-      <View className="gap-2 px-4 pb-4 pt-2">
-        {!isCameraDenied && (
-          <Button
-            label={t('scan.takePhoto')}
-            icon="camera"
-            isDisabled={isDisabled}
-            isLoading={activeSource === 'camera'}
-            onPress={() => capturePhoto('camera')}
-          />
-        )}
-        <Button
-          label={t('scan.chooseFromLibrary')}
-          icon="images-outline"
-          tone="subtle"
-          isDisabled={isDisabled}
-          isLoading={activeSource === 'library'}
-          onPress={() => capturePhoto('library')}
-        />
-      </View>
     </Screen>
   );
 }

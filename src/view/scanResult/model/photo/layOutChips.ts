@@ -11,8 +11,6 @@ import {
 } from '@core/price/boxes';
 import type { Size } from '~/shared/ui';
 
-/** A chip would hide only part of a price that is this much wider, so it goes beside that price. */
-const MAX_COVERED_WIDTH_RATIO = 1.15;
 const EDGE_MARGIN = 4;
 
 export interface Chip {
@@ -21,7 +19,8 @@ export interface Chip {
 }
 
 function getChipFrame({ priceBox, size }: Chip, bounds: BoundingBox): BoundingBox {
-  const coversPrice = priceBox.width <= size.width * MAX_COVERED_WIDTH_RATIO;
+  // A chip would hide only some digits of a wider price, so it goes beside that price.
+  const coversPrice = priceBox.width <= size.width;
   const x = coversPrice ? getCenterX(priceBox) - size.width / 2 : getRight(priceBox);
   const y = getCenterY(priceBox) - size.height / 2;
   return {

@@ -10,8 +10,8 @@ import { Text } from './Text';
 
 const DURATION_MS = 3000;
 export const ACTION_TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and the action bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the action bar, and the tab bar with an ad above it. */
+const BOTTOM_OFFSET = 114;
 const TOP_OFFSET = 8;
 
 interface ToastContent {

@@ -49,6 +49,13 @@ test('thousands, frozen while offline', async ({ page, context }) => {
   await captureState(page, 'live-thousands-offline');
 });
 
+test('merged cents', async ({ page }) => {
+  await mockRecognizedText(page, '399');
+  await openLive(page, { livePair: 'EURUSD' });
+  await page.getByRole('switch', { name: 'Last two digits are decimals' }).click();
+  await captureState(page, 'live-merged-cents');
+});
+
 test('sessions used', async ({ page }) => {
   await openLive(page, { usage: { liveSessions: 10 } });
   await page.getByRole('button', { name: 'Close' }).click();

@@ -1,5 +1,6 @@
-import { test as baseTest } from '@playwright/test';
 import { mkdir } from 'node:fs/promises';
+
+import { test as baseTest } from '@playwright/test';
 import sharp from 'sharp';
 
 const TAG_PHOTO_PATH = `${__dirname}/../../dev/samples/tag.jpg`;

@@ -1,6 +1,7 @@
+import { useFavorites } from '~/entity/currency';
 import { costBreakdown, useQuote } from '~/feature/quote';
 
-import type { LivePrice } from './price/readLivePrice';
+import { findPrintedCurrency } from './price/findPrintedCurrency';
 import { useFrozenPrice } from './price/useFrozenPrice';
 import { usePriceScale, type PriceScale } from './price/usePriceScale';
 import { useStablePrice, type StablePriceOptions } from './price/useStablePrice';
@@ -9,12 +10,10 @@ import type { LiveScan } from './useSaveLiveScan';
 
 export type LiveScanOptions = Omit<StablePriceOptions, 'sourceCode'>;
 
-type LiveScanStatus = 'searching' | 'found' | 'frozen' | 'frozenWithRule';
-
 interface LiveScanState {
-  status: LiveScanStatus;
-  /** As it was read. */
-  price: LivePrice | null;
+  hint: 'searching' | 'found' | 'breakdown' | null;
+  /** The currency of a printed symbol that contradicts the source currency. */
+  printedCode: string | null;
   scale: PriceScale | null;
   /** `null` without a price or a rate. */
   liveScan: LiveScan | null;
@@ -23,6 +22,7 @@ interface LiveScanState {
   resumeScanning(): void;
 }
 
+/** Converts the price in front of `camera`, or the frozen one, with the user's corrections. */
 export function useLiveScan({ camera, ...options }: LiveScanOptions): LiveScanState {
   const { pair } = useLivePair();
   const quote = useQuote(pair);
@@ -35,6 +35,7 @@ export function useLiveScan({ camera, ...options }: LiveScanOptions): LiveScanSt
   });
 
   const price = frozenPrice ?? stablePrice;
+  const printedCode = findPrintedCurrency(price?.currencyCodes ?? [], pair, useFavorites());
   const scale = usePriceScale(price, pair.from);
   const appliedScale = scale?.isOn ? scale : null;
   const liveScan = price &&
@@ -45,8 +46,8 @@ export function useLiveScan({ camera, ...options }: LiveScanOptions): LiveScanSt
       quote,
     };
 
-  function getStatus(): LiveScanStatus {
-    if (isFrozen) return quote?.rule ? 'frozenWithRule' : 'frozen';
+  function getHint(): LiveScanState['hint'] {
+    if (isFrozen) return quote?.rule ? 'breakdown' : null;
     return liveScan ? 'found' : 'searching';
   }
 
@@ -56,5 +57,5 @@ export function useLiveScan({ camera, ...options }: LiveScanOptions): LiveScanSt
     else resumeScanning();
   }
 
-  return { status: getStatus(), price, scale, liveScan, isFrozen, pressChip, resumeScanning };
+  return { hint: getHint(), printedCode, scale, liveScan, isFrozen, pressChip, resumeScanning };
 }

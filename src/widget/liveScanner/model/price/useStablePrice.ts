@@ -27,6 +27,9 @@ export function useStablePrice({
 }: StablePriceOptions): LivePrice | null {
   const readFrame = useFrameReader();
   const [stablePrice, setStablePrice] = useState<LivePrice | null>(null);
+  const readReticle = useEffectEvent((readyCamera: CameraView) =>
+    readFrame({ camera: readyCamera, previewSize, script: getOcrScript(sourceCode) })
+  );
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
@@ -39,14 +42,13 @@ export function useStablePrice({
       if (agreement.stablePrice !== previousPrice) setStablePrice(agreement.stablePrice);
     }
 
-    const request = { camera, previewSize, script: getOcrScript(sourceCode) };
     const abortController = new AbortController();
-    runFrameLoop(() => readFrame(request), addFrame, abortController.signal).catch(reportError);
+    runFrameLoop(() => readReticle(camera), addFrame, abortController.signal).catch(reportError);
     return () => {
       abortController.abort();
       setStablePrice(null);
     };
-  }, [camera, previewSize, sourceCode, readFrame]);
+  }, [camera, sourceCode]);
 
   return stablePrice;
 }

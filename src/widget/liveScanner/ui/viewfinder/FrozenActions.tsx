@@ -15,21 +15,21 @@ interface FrozenActionsProps {
 export function FrozenActions({ liveScan, onResume }: FrozenActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isSaved, saveLiveScan } = useSaveLiveScan(liveScan);
-  useAnnouncement(isSaved ? t('common.savedToHistory') : t('live.hints.frozen'));
+  useAnnouncement(isSaved ? t('common.savedToHistory') : t('live.frozen'));
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('live.resume')}
         icon="play"
         tone="neutral"
-        className="grow"
+        className="min-w-[40%] grow"
         onPress={onResume}
       />
       <Button
         label={isSaved ? t('result.saved') : t('common.save')}
         icon={isSaved ? 'checkmark' : 'bookmark-outline'}
         tone={isSaved ? 'subtle' : 'primary'}
-        className="grow"
+        className="min-w-[40%] grow"
         onPress={saveLiveScan}
       />
     </View>

@@ -16,11 +16,17 @@ import type { LiveScan } from '../../model/useSaveLiveScan';
 interface LivePriceChipProps {
   liveScan: LiveScan;
   isFrozen: boolean;
+  hasCurrencyMismatch: boolean;
   onPress(): void;
 }
 
 /** Shows the converted price above the price as it was read, so that the user can check it. */
-export function LivePriceChip({ liveScan, isFrozen, onPress }: LivePriceChipProps): ReactNode {
+export function LivePriceChip({
+  liveScan,
+  isFrozen,
+  hasCurrencyMismatch,
+  onPress,
+}: LivePriceChipProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { amount, quote } = liveScan;
@@ -35,6 +41,7 @@ export function LivePriceChip({ liveScan, isFrozen, onPress }: LivePriceChipProp
   const description = compact([`${sourceText} = ${convertedText}`, paidText]).join('. ');
   useAnnouncement(description);
 
+  const statusIcon = isFrozen ? 'pause' : 'scan';
   return (
     <Animated.View entering={FadeIn.duration(TRANSITION.duration)}>
       <PressableScale
@@ -43,11 +50,11 @@ export function LivePriceChip({ liveScan, isFrozen, onPress }: LivePriceChipProp
         className="max-w-full items-center self-center"
         onPress={() => onPress()}>
         <PriceChip size="large" price={convertedText} caption={paidText} />
-        <View className="-mt-1.5 max-w-full">
+        <View className="-mt-1 max-w-full">
           <Badge
             size="large"
-            tone="surface"
-            icon={isFrozen ? 'pause' : 'scan'}
+            tone={hasCurrencyMismatch ? 'warning' : 'surface'}
+            icon={hasCurrencyMismatch ? 'alert-circle' : statusIcon}
             label={sourceText}
           />
         </View>

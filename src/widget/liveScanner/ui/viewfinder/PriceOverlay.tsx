@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '~/shared/ui';
-
 import { FrozenActions } from './FrozenActions';
 import { LivePriceChip } from './LivePriceChip';
 import { OverlayScrollView } from './OverlayScrollView';
 import { PriceSuggestion } from './PriceSuggestion';
 import { Reticle } from './Reticle';
 import { ViewfinderFooter } from './ViewfinderFooter';
+import { ViewfinderHint } from './ViewfinderHint';
 import { getReticleBox } from '../../model/camera/getReticleBox';
 import { useLiveScan, type LiveScanOptions } from '../../model/useLiveScan';
 
@@ -22,7 +21,7 @@ interface PriceOverlayProps extends LiveScanOptions {
 
 export function PriceOverlay({ header, ...options }: PriceOverlayProps): ReactNode {
   const { t } = useTranslation();
-  const { status, price, scale, liveScan, isFrozen, pressChip, resumeScanning } =
+  const { hint, printedCode, scale, liveScan, isFrozen, pressChip, resumeScanning } =
     useLiveScan(options);
   const reticleBox = getReticleBox(options.previewSize);
 
@@ -34,17 +33,18 @@ export function PriceOverlay({ header, ...options }: PriceOverlayProps): ReactNo
         <View className="justify-between gap-2" style={{ minHeight: reticleBox.y + CHIP_OVERLAP }}>
           {header}
           {liveScan && (
-            <LivePriceChip liveScan={liveScan} isFrozen={isFrozen} onPress={pressChip} />
+            <LivePriceChip
+              liveScan={liveScan}
+              isFrozen={isFrozen}
+              hasCurrencyMismatch={printedCode !== null}
+              onPress={pressChip}
+            />
           )}
         </View>
         <View className="justify-between gap-2 pb-4 pt-3" style={{ minHeight: reticleBox.y }}>
-          <View className="self-center rounded-2xl bg-black/50 px-3 py-1.5">
-            <Text variant="label" className="text-center">
-              {t(`live.hints.${status}`)}
-            </Text>
-          </View>
+          <View>{hint && <ViewfinderHint>{t(`live.hints.${hint}`)}</ViewfinderHint>}</View>
           <ViewfinderFooter>
-            {price && <PriceSuggestion price={price} scale={scale} />}
+            <PriceSuggestion printedCode={printedCode} scale={scale} />
             {liveScan && isFrozen && (
               <FrozenActions liveScan={liveScan} onResume={resumeScanning} />
             )}

@@ -2,26 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { replacePairCurrency } from '@core/currency/currencyPair';
-import { useFavorites } from '~/entity/currency';
+import { useAnnouncement } from '~/shared/lib/useAnnouncement';
 import { Banner, Card, SwitchRow } from '~/shared/ui';
 
-import { findPrintedCurrency } from '../../model/price/findPrintedCurrency';
-import type { LivePrice } from '../../model/price/readLivePrice';
 import type { PriceScale } from '../../model/price/usePriceScale';
 import { useLivePair } from '../../model/useLivePair';
 
 const SCALE_TITLE_KEYS = { thousands: 'result.thousandsTitle', cents: 'live.centsTitle' } as const;
 
 interface PriceSuggestionProps {
-  price: LivePrice;
+  printedCode: string | null;
   scale: PriceScale | null;
 }
 
 /** Offers one correction: the printed currency first, because the scale depends on it. */
-export function PriceSuggestion({ price, scale }: PriceSuggestionProps): ReactNode {
+export function PriceSuggestion({ printedCode: code, scale }: PriceSuggestionProps): ReactNode {
   const { t } = useTranslation();
   const { pair, selectPair } = useLivePair();
-  const code = findPrintedCurrency(price.currencyCodes, pair, useFavorites());
+  useAnnouncement(code ? t('live.otherCurrency', { code }) : undefined);
 
   if (code) {
     return (

@@ -33,7 +33,7 @@ test('settings-widgets-pairs', async ({ page }) => {
   await captureState(page, 'settings-widgets-pairs');
 
   await page.getByRole('button', { name: 'Add pair' }).click();
-  await page.getByText('Euro', { exact: true }).first().click();
+  await page.getByText('Euro', { exact: true }).filter({ visible: true }).first().click();
   await page.getByText('already in your list').waitFor();
   await captureState(page, 'settings-widgets-new-pair');
 });
@@ -46,6 +46,6 @@ test('settings-widgets-pairs-full', async ({ page }) => {
 
 test('settings-widgets-steps', async ({ page }) => {
   await openApp(page, '/widgets');
-  await page.getByRole('tab', { name: 'How to add' }).click();
+  await page.getByRole('tab', { name: 'Set up' }).click();
   await captureState(page, 'settings-widgets-steps');
 });

@@ -1,5 +1,6 @@
-const { withEntitlementsPlist } = require('expo/config-plugins');
 const path = require('node:path');
+
+const { withEntitlementsPlist } = require('expo/config-plugins');
 
 const getWidgetStrings = require('./getWidgetStrings');
 const withWidgetStrings = require('./withWidgetStrings');

@@ -1,11 +1,12 @@
+const { writeFileSync } = require('node:fs');
+const path = require('node:path');
+
 const {
   AndroidConfig,
   IOSConfig,
   withStringsXml,
   withXcodeProject,
 } = require('expo/config-plugins');
-const { writeFileSync } = require('node:fs');
-const path = require('node:path');
 
 const getWidgetStrings = require('./getWidgetStrings');
 const mapNativeLocales = require('./mapNativeLocales');

@@ -1,5 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
 import { runExpo } from './runExpo';

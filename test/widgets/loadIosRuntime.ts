@@ -1,7 +1,8 @@
-import { once } from 'es-toolkit';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
+
+import { once } from 'es-toolkit';
 
 const PACKAGE_DIRECTORY = 'node_modules/expo-widgets';
 const RUNTIME_PATH = `${PACKAGE_DIRECTORY}/bundle/build/ExpoWidgets.bundle`;

@@ -1,7 +1,8 @@
 // Prints the source text that `createWidget` receives in a release build. It runs in a process of
 // its own because Jest compiles with another Babel configuration.
-const { transformFileSync } = require('@babel/core');
 const { runInNewContext } = require('node:vm');
+
+const { transformFileSync } = require('@babel/core');
 
 const { code } = transformFileSync('src/platform/homeWidget/ios/IosWidget.tsx', {
   envName: 'production',

@@ -1,6 +1,7 @@
-import { build } from 'esbuild';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
+
+import { build } from 'esbuild';
 
 const OUTPUT_PATH = resolve('.cache/drawWidgets.cjs');
 

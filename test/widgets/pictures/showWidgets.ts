@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
 
 /** Inter is wider than both San Francisco and Roboto, so what fits here fits there. */
 const FONT_FACES = Object.entries({ 400: '400Regular', 600: '600SemiBold' }).map(

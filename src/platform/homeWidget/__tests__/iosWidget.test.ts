@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import Big from 'big.js';
 import fc from 'fast-check';
-import { readFileSync } from 'node:fs';
 
 import { buildQuote } from '@core/money/buildQuote';
 import { formatAmount, formatTypedAmount } from '@core/money/formatAmount';

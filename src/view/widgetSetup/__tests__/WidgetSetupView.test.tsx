@@ -110,7 +110,7 @@ it('keeps the last pair', async () => {
 it('gives the steps for this platform', async () => {
   await renderApp('/widgets');
 
-  await pressControl('tab', 'How to add');
+  await pressControl('tab', 'Set up');
 
   expect(screen.getByText('Tap Edit, then Add Widget, and search for Pennyglass.')).toBeVisible();
 });

@@ -1,31 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatPairTitle, parsePairCode } from '@core/currency/currencyPair';
 import { Flag } from '~/entity/currency';
-import { Card, DragHandle, IconButton, Text } from '~/shared/ui';
+import { AmountText, Card, DragHandle, IconButton } from '~/shared/ui';
 
 import type { PairList } from '../../model/usePairList';
 import { NumberBadge } from '../NumberBadge';
+
+const MIN_SCREEN_WIDTH_FOR_FLAGS = 360;
 
 export function PairRow({ pairCode, list }: { pairCode: string; list: PairList }): ReactNode {
   const { t } = useTranslation();
   const pair = parsePairCode(pairCode);
   const title = formatPairTitle(pair);
+  const showsFlags = useWindowDimensions().width >= MIN_SCREEN_WIDTH_FOR_FLAGS;
   return (
     <Card className="flex-row items-center py-2 pl-9 pr-1">
       <NumberBadge number={list.pairCodes.indexOf(pairCode) + 1} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 pl-3">
-        <View className="flex-row">
-          <Flag code={pair.from} size={28} />
-          <View className="-ml-2">
-            <Flag code={pair.to} size={28} />
+      <View className="flex-1 flex-row items-center gap-2.5 pl-3">
+        {showsFlags && (
+          <View className="flex-row">
+            <Flag code={pair.from} size={28} />
+            <View className="-ml-2">
+              <Flag code={pair.to} size={28} />
+            </View>
           </View>
-        </View>
-        <Text variant="body-strong" className="shrink">
-          {title}
-        </Text>
+        )}
+        <AmountText align="left">{title}</AmountText>
       </View>
       <IconButton
         icon="swap-horizontal"

@@ -20,7 +20,7 @@ export function Badge({ label, icon, tone = 'subtle', size = 'small' }: BadgePro
     <View
       className={`max-w-full shrink flex-row items-center gap-1.5 rounded-2xl ${PADDINGS[size]} ${background}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption-strong" color={color} className="shrink">
+      <Text variant="caption-strong" color={color} className="min-w-0 shrink">
         {label}
       </Text>
     </View>

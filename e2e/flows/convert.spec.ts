@@ -51,6 +51,16 @@ test('the amount and the base row survive a reload', async ({ page, context }) =
   }).toPass();
 });
 
+test('the calculator leaves the base row and a result visible at 320 × 640', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.getByRole('switch', { name: 'Calculator' }).click();
+  await pressKeys(page, '25×4');
+
+  await expect(getRow(page, 'EUR')).toBeInViewport({ ratio: 1 });
+  await expect(getRow(page, 'USD')).toBeInViewport({ ratio: 1 });
+});
+
 test('dragging a handle reorders the rows', async ({ page }) => {
   await page.getByRole('button', { name: 'Reorder USD' }).hover();
   const lastRowBox = await getRow(page, 'JPY').boundingBox();

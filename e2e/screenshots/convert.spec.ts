@@ -106,6 +106,9 @@ test('cached rates and the calculator', async ({ page }) => {
 
   await pressKeys(page, ['Clear', ...'7.5÷0']);
   await captureState(page, 'calculator-division-by-zero');
+
+  await pressKeys(page, ['Clear', ...'987654321×987654321×(12+3)']);
+  await captureState(page, 'calculator-too-large');
 });
 
 test('first-run tips', async ({ page }) => {

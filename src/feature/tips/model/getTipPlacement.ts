@@ -8,6 +8,8 @@ import type { Spotlight } from './useSpotlight';
 
 const MAX_CARD_WIDTH = 320;
 const SPOTLIGHT_GAP = 4;
+/** Keeps the arrow off the card's rounded corners. */
+const MIN_ARROW_INSET = 27;
 
 interface TipPlacement {
   cardStyle: ViewStyle;
@@ -32,6 +34,6 @@ export function getTipPlacement(spotlight: Spotlight, insets: EdgeInsets): TipPl
   return {
     cardStyle: { position: 'absolute', left, width, ...verticalStyle },
     isBelowSpotlight,
-    arrowCenterX: centerX - left,
+    arrowCenterX: clamp(centerX - left, MIN_ARROW_INSET, width - MIN_ARROW_INSET),
   };
 }

@@ -16,7 +16,7 @@ export function TipCard({ tip }: { tip: CurrentTip }): ReactNode {
 
   return (
     <Card className="shrink gap-4 border border-border p-5">
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1">
+      <ScrollView alwaysBounceVertical={false} className="grow-0" contentContainerClassName="gap-1">
         <Text variant="caption" color="foreground-secondary">
           {t('tips.progress', { step: TIP_IDS.indexOf(tip.id) + 1, total: TIP_IDS.length })}
         </Text>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { HttpResponse } from 'msw';
 import { RefreshControl } from 'react-native';
@@ -7,8 +7,8 @@ import { findRowText, focusRow, getRowCodes, typeAmount } from '@test/app/conver
 import { createTestServices } from '@test/app/createTestServices';
 import { pressButton } from '@test/app/interactions';
 import { createRatesHandler, createRatesResponse, mockServer } from '@test/app/mockServer';
-import { renderApp, renderWithServices } from '@test/app/renderApp';
-import { historyEntriesTable } from '~/shared/database';
+import { relaunchApp, renderApp, renderWithServices } from '@test/app/renderApp';
+import { convertInputTable, historyEntriesTable } from '~/shared/database';
 
 describe('rates', () => {
   it('shows stored rates before any request completes', async () => {
@@ -111,6 +111,19 @@ describe('the amount field', () => {
     await pressButton('Done');
 
     expect(await findRowText('GBP', '£4,500.00')).toBeVisible();
+  });
+
+  it('keeps the amount and the base row after a relaunch', async () => {
+    const services = await renderApp('/');
+    await typeAmount('JPY', '4800');
+    await waitFor(() =>
+      expect(services.database.select().from(convertInputTable).get()).toBeDefined()
+    );
+
+    await relaunchApp('/', services);
+
+    expect(await findRowText('JPY', '¥4,800')).toBeVisible();
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/^JPY/);
   });
 
   it('saves the typed amount to History', async () => {

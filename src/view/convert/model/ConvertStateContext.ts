@@ -1,6 +1,13 @@
 import { createContext, use } from 'react';
 
-import type { ConvertState } from './getConvertState';
+import type { Quote } from '@core/money/quote';
+
+import type { InputState } from './getInputState';
+
+interface ConvertState extends InputState {
+  /** From the base to each favourite that has a rate, in the order of the favourites. */
+  quotesByCode: Record<string, Quote>;
+}
 
 export const ConvertStateContext = createContext<ConvertState | null>(null);
 

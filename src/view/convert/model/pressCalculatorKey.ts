@@ -10,7 +10,7 @@ import { showToast } from '~/shared/ui';
 
 import { setEditor, setInput } from './convertDraft';
 import { evaluateCalculation } from './evaluateCalculation';
-import type { CalculatorState } from './getConvertState';
+import type { CalculatorState } from './getInputState';
 
 /** These keys continue from the selected amount. All others replace it. */
 export const OPERATOR_KEYS = [...OPERATORS, '%'];

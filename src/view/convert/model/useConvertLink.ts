@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useUpdateFavorites } from '~/entity/currency';
 import { showToast } from '~/shared/ui';
@@ -10,6 +11,7 @@ import { setBaseCode, setEditor, setInput } from './convertDraft';
 import { parseConvertLink, type ConvertLink } from './parseConvertLink';
 
 function loadLinkedAmount({ pair, amount }: ConvertLink): void {
+  Keyboard.dismiss();
   setEditor(null);
   if (amount) setInput({ currencyCode: pair.from, amount });
   else setBaseCode(pair.from);

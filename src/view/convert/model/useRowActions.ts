@@ -22,13 +22,13 @@ function selectRow(code: string): void {
   else openField(code);
 }
 
-export function useRowActions(baseCode: string): RowActions {
+export function useRowActions(selectedCode: string): RowActions {
   const travelPair = useTravelPair();
   const { moveFavorite, removeFavorite } = useFavoriteActions();
 
   /** Pairs the row with the home currency. The home row takes the base, or the travel currency. */
   function getRowPair(code: string): CurrencyPair {
-    const from = [code, baseCode].find((candidate) => candidate !== travelPair.to);
+    const from = [code, selectedCode].find((candidate) => candidate !== travelPair.to);
     return from ? { ...travelPair, from } : travelPair;
   }
 
@@ -43,7 +43,7 @@ export function useRowActions(baseCode: string): RowActions {
         return router.navigate(`/charts?pair=${pairCode}`);
       case 'remove':
         // An open expression must not pass to the currency that becomes the base.
-        if (code === baseCode) setEditor(null);
+        if (code === selectedCode) setEditor(null);
         return removeFavorite(code);
     }
   }
@@ -51,7 +51,7 @@ export function useRowActions(baseCode: string): RowActions {
   async function openMenu(code: string): Promise<void> {
     playHaptic();
     Keyboard.dismiss();
-    const input = { code, isBase: code === baseCode, pair: getRowPair(code) };
+    const input = { code, isBase: code === selectedCode, pair: getRowPair(code) };
     const action = await currencyMenu.openModal(input);
     if (action) runMenuAction(code, action);
   }

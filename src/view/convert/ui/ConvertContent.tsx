@@ -21,9 +21,8 @@ export function ConvertContent({ scrollViewRef }: ConvertContentProps): ReactNod
   return (
     <>
       <FavoriteList
-        baseCode={base.currencyCode}
-        highlightedCode={field?.code ?? base.currencyCode}
-        isBasePinned={pinnedCode !== null}
+        selectedCode={field?.code ?? base.currencyCode}
+        isSelectionPinned={pinnedCode !== null}
         scrollViewRef={scrollViewRef}
       />
       {!calculator && (

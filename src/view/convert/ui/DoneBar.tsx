@@ -9,7 +9,7 @@ import { useLocale } from '~/shared/i18n';
 import { Button } from '~/shared/ui';
 
 import { closeField, setFieldText } from '../model/fieldActions';
-import type { FieldState } from '../model/getConvertState';
+import type { FieldState } from '../model/getInputState';
 
 const THOUSANDS = '000';
 const INTEGER_PATTERN = /^\d+$/;

@@ -13,27 +13,26 @@ import { useFavoriteRows } from '../model/useFavoriteRows';
 import { useRowActions } from '../model/useRowActions';
 
 interface FavoriteListProps {
-  baseCode: string;
-  highlightedCode: string;
-  /** Lists the base row first, so that it shows above the keypad, and suspends reordering. */
-  isBasePinned: boolean;
+  /** The edited row, or else the base row. */
+  selectedCode: string;
+  /** Lists the selected row first, so that it shows above the keypad, and suspends reordering. */
+  isSelectionPinned: boolean;
   scrollViewRef: AnimatedRef<KeyboardAwareScrollViewRef>;
 }
 
 /** Memoized, because a keystroke changes only the amounts inside its rows. */
 export const FavoriteList = memo(function FavoriteList({
-  baseCode,
-  highlightedCode,
-  isBasePinned,
+  selectedCode,
+  isSelectionPinned,
   scrollViewRef,
 }: FavoriteListProps): ReactNode {
-  const rows = useFavoriteRows(baseCode);
-  const actions = useRowActions(baseCode);
+  const rows = useFavoriteRows();
+  const actions = useRowActions(selectedCode);
   const updateFavorites = useUpdateFavorites();
 
   return (
     <SortableList
-      data={isBasePinned ? partition(rows, (row) => row.isBase).flat() : rows}
+      data={isSelectionPinned ? partition(rows, (row) => row.code === selectedCode).flat() : rows}
       keyExtractor={(row) => row.code}
       scrollableRef={scrollViewRef}
       onDragEnd={({ data }) => updateFavorites(() => data.map((row) => row.code))}
@@ -44,8 +43,8 @@ export const FavoriteList = memo(function FavoriteList({
           scrollIntoView={() => scrollViewRef.current?.scrollTo({ y: 0, animated: false })}>
           <CurrencyRow
             row={row}
-            isHighlighted={row.code === highlightedCode}
-            isDraggable={!isBasePinned}
+            isSelected={row.code === selectedCode}
+            isDraggable={!isSelectionPinned}
             actions={actions}
           />
         </TipTarget>

@@ -11,7 +11,7 @@ import { IconButton } from '~/shared/ui';
 import { ExpressionDisplay } from './ExpressionDisplay';
 import { Keypad } from './Keypad';
 import { useConvertState } from '../../model/ConvertStateContext';
-import type { CalculatorState } from '../../model/getConvertState';
+import type { CalculatorState } from '../../model/getInputState';
 import { pressCalculatorKey } from '../../model/pressCalculatorKey';
 import { useSaveConversion } from '../../model/useSaveConversion';
 

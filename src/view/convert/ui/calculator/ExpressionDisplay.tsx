@@ -7,12 +7,14 @@ import { useLocale } from '~/shared/i18n';
 import { useAnnouncement } from '~/shared/lib/useAnnouncement';
 import { Text } from '~/shared/ui';
 
-import type { CalculatorState } from '../../model/getConvertState';
+import { useConvertState } from '../../model/ConvertStateContext';
+import type { CalculatorState } from '../../model/getInputState';
 
 /** Shows the end of the expression. A long one scrolls sideways. */
-export function ExpressionDisplay({ expression, isSelected, status }: CalculatorState): ReactNode {
+export function ExpressionDisplay({ expression, isSelected }: CalculatorState): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
+  const { status } = useConvertState();
   const scrollViewRef = useRef<ScrollView>(null);
   const text = formatExpression(expression || '0', locale);
 
@@ -28,6 +30,7 @@ export function ExpressionDisplay({ expression, isSelected, status }: Calculator
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        className="grow-0"
         contentContainerClassName="grow items-center justify-end gap-0.5 pr-1"
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
         <View

@@ -9,7 +9,7 @@ import { MENU_ITEMS, type MenuAction } from '../../model/currencyMenu';
 
 interface CurrencyLabelProps {
   code: string;
-  isBase: boolean;
+  isSelected: boolean;
   isHome: boolean;
   onActivate(): void;
   onMenuAction(action: MenuAction): void;
@@ -21,7 +21,7 @@ interface CurrencyLabelProps {
  */
 export function CurrencyLabel({
   code,
-  isBase,
+  isSelected,
   isHome,
   onActivate,
   onMenuAction,
@@ -40,7 +40,7 @@ export function CurrencyLabel({
     <View
       accessible
       role="button"
-      aria-selected={isBase}
+      aria-selected={isSelected}
       accessibilityActions={[{ name: 'activate', label: t('convert.editAmount') }, ...menuActions]}
       onAccessibilityAction={handleAccessibilityAction}
       className="grow">

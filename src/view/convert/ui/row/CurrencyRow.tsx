@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Flag } from '~/entity/currency';
 import { DragHandle, Text } from '~/shared/ui';
@@ -8,27 +8,33 @@ import { DragHandle, Text } from '~/shared/ui';
 import { CurrencyLabel } from './CurrencyLabel';
 import { OldRateNote } from './OldRateNote';
 import { RowAmount } from './RowAmount';
+import { RowPayment } from './RowPayment';
 import type { FavoriteRow } from '../../model/useFavoriteRows';
 import type { RowActions } from '../../model/useRowActions';
 
+/** On a narrower screen, or with large text, "You pay" gets a line of its own. */
+const MIN_WIDTH_FOR_INLINE_BADGE = 340;
+
 interface CurrencyRowProps {
   row: FavoriteRow;
-  isHighlighted: boolean;
+  isSelected: boolean;
   isDraggable: boolean;
   actions: RowActions;
 }
 
 export function CurrencyRow({
   row,
-  isHighlighted,
+  isSelected,
   isDraggable,
   actions,
 }: CurrencyRowProps): ReactNode {
   const { t } = useTranslation();
-  const { code, quote, oldRateDate } = row;
+  const { code, hasRate, oldRateDate } = row;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE;
 
   function handlePress(): void {
-    if (quote) actions.selectRow(code);
+    if (hasRate) actions.selectRow(code);
     else void actions.openMenu(code);
   }
 
@@ -40,25 +46,29 @@ export function CurrencyRow({
         tabIndex={-1}
         onPress={handlePress}
         onLongPress={() => void actions.openMenu(code)}
-        className={`min-h-[72px] flex-row items-center gap-2.5 rounded-card border-2 bg-surface py-1.5 pl-[30px] pr-3.5 active:bg-surface-subtle ${isHighlighted ? 'border-primary' : 'border-surface'}`}>
-        <Flag code={code} />
-        <CurrencyLabel
-          code={code}
-          isBase={row.isBase}
-          isHome={row.isHome}
-          onActivate={handlePress}
-          onMenuAction={(action) => actions.runMenuAction(code, action)}
-        />
-        <View className="shrink items-end">
-          {quote ? (
-            <RowAmount quote={quote} />
-          ) : (
-            <Text variant="caption" color="foreground-secondary" className="text-right">
-              {t('convert.noRate')}
-            </Text>
-          )}
-          {oldRateDate !== null && <OldRateNote rateDate={oldRateDate} />}
+        className={`min-h-[72px] items-end justify-center gap-0.5 rounded-card border-2 bg-surface py-1.5 pl-[30px] pr-3.5 active:bg-surface-subtle ${isSelected ? 'border-primary' : 'border-surface'}`}>
+        <View className="flex-row items-center gap-2.5 self-stretch">
+          <Flag code={code} />
+          <CurrencyLabel
+            code={code}
+            isSelected={isSelected}
+            isHome={row.isHome}
+            onActivate={handlePress}
+            onMenuAction={(action) => actions.runMenuAction(code, action)}
+          />
+          <View className="shrink items-end">
+            {hasRate ? (
+              <RowAmount code={code} isSelected={isSelected} />
+            ) : (
+              <Text variant="caption" color="foreground-secondary" className="text-right">
+                {t('convert.noRate')}
+              </Text>
+            )}
+            {!isNarrow && <RowPayment code={code} />}
+            {oldRateDate !== null && <OldRateNote rateDate={oldRateDate} />}
+          </View>
         </View>
+        {isNarrow && <RowPayment code={code} />}
       </Pressable>
       <DragHandle
         label={t('convert.reorder', { code })}

@@ -1,14 +1,10 @@
-import { tokenizeExpression } from '@core/calculator/expressionSyntax';
-import { formatEditableDecimal } from '@core/money/formatDecimal';
 import type { BaseRates } from '@core/money/getMarketRate';
-import { roundAmount } from '@core/money/roundAmount';
 import type { ConvertInput } from '~/entity/convertInput';
 
 import type { ConvertDraft, TypedInput } from './convertDraft';
+import { getInitialExpression, getInitialFieldText } from './editorText';
 import { evaluateCalculation, type CalculationStatus } from './evaluateCalculation';
 import { rebaseInput } from './rebaseInput';
-
-const ZERO_FRACTION_PATTERN = /\.0+$/;
 
 export interface FieldState {
   code: string;
@@ -19,11 +15,12 @@ export interface CalculatorState {
   expression: string;
   /** True until the first key press. */
   isSelected: boolean;
-  status: CalculationStatus;
 }
 
-export interface ConvertState {
+export interface InputState {
   base: TypedInput;
+  /** Unless it is `valid`, `base` holds the last valid amount and the rows show no results. */
+  status: CalculationStatus;
   field: FieldState | null;
   calculator: CalculatorState | null;
 }
@@ -32,10 +29,6 @@ interface StoredState {
   initialInput: ConvertInput;
   favorites: string[];
   rates: BaseRates;
-}
-
-function roundForEditing({ amount, currencyCode }: ConvertInput): string {
-  return roundAmount(amount, currencyCode).replace(ZERO_FRACTION_PATTERN, '');
 }
 
 /** A base that was removed or has no rate gives way to the first favourite with a rate. */
@@ -48,24 +41,23 @@ function getBase(draft: ConvertDraft, { initialInput, favorites, rates }: Stored
 }
 
 /** Returns what the Convert screen shows for `draft`. */
-export function getConvertState(
+export function getInputState(
   draft: ConvertDraft,
   stored: StoredState,
   locale: string
-): ConvertState {
+): InputState {
   const { editor } = draft;
   const base = getBase(draft, stored);
-  const state = { base, field: null, calculator: null };
+  const state: InputState = { base, status: 'valid', field: null, calculator: null };
   if (!editor) return state;
 
   if (editor.type === 'calculator') {
-    const expression = editor.text ?? tokenizeExpression(roundForEditing(base)).join('');
+    const expression = editor.text ?? getInitialExpression(base.amount, base.currencyCode);
     const { status } = evaluateCalculation(expression);
-    return { ...state, calculator: { expression, status, isSelected: editor.text === null } };
+    return { ...state, status, calculator: { expression, isSelected: editor.text === null } };
   }
 
-  // A decimal pad has no minus key, so a negative result is edited without its sign.
-  const rowInput = rebaseInput({ ...base, amount: base.amount.abs() }, editor.code, stored.rates);
-  const text = editor.text ?? formatEditableDecimal(roundForEditing(rowInput), locale);
+  const { amount } = rebaseInput(base, editor.code, stored.rates);
+  const text = editor.text ?? getInitialFieldText(amount, editor.code, locale);
   return { ...state, field: { code: editor.code, text } };
 }

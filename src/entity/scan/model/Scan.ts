@@ -21,7 +21,6 @@ export interface ScanItem {
 }
 
 export type TotalName = keyof ScanResponseTotals;
-export type ScanTotals = Record<TotalName, Big | null>;
 
 export interface ScanPhoto {
   uri: string;
@@ -49,7 +48,7 @@ export interface Scan {
   /** Differs from `requestedLanguage` when the backend fell back to English. */
   translationLanguage: string | null;
   items: ScanItem[];
-  totals: ScanTotals;
+  totals: Record<TotalName, Big | null>;
 }
 
 export interface QuotedScan {

@@ -20,6 +20,13 @@ describe('layOutChips', () => {
     expect(getChipPositions({ width: 120 })).toEqual([[220, 95]]);
   });
 
+  it('does not put a chip on the price in the next column', () => {
+    expect(getChipPositions({ x: 0, width: 70 }, { x: 90, width: 70 })).toEqual([
+      [10, 95],
+      [160, 95],
+    ]);
+  });
+
   it('keeps a chip inside the photo', () => {
     expect(getChipPositions({ x: 270, y: 0 })).toEqual([[246, 0]]);
   });
@@ -40,7 +47,7 @@ describe('getPreviewRegion', () => {
   it.each([
     ['centres on the photo without boxes', [], 400],
     ['centres on a single price', [0.7], 650],
-    ['keeps the first of many prices in view', [0.1, 0.9], 118],
+    ['keeps the first of many prices in view', [0.1, 0.9], 76],
   ])('%s', (_, priceTops, expected) => {
     const items = priceTops.map((y) => ({ priceBoundingBox: { x: 0, y, width: 1, height: 0.1 } }));
 

@@ -4,7 +4,7 @@ import { createScanItem, type Scan, type ScanItem, type TotalName } from '~/enti
 
 import { replaceItem } from '../scanEdits';
 
-export const TOTAL_NAMES: TotalName[] = ['subtotal', 'tax', 'tip', 'total'];
+const TOTAL_NAMES: TotalName[] = ['subtotal', 'tax', 'tip', 'total'];
 
 /** What the line editor edits. */
 export type ScanLine =

@@ -7,7 +7,7 @@ import type { Size } from '~/shared/ui';
 
 import { scaleBox } from './boxGeometry';
 
-const FIRST_PRICE_MARGIN = 32;
+const FIRST_PRICE_MARGIN = 24;
 
 /** Returns the full-width band of the photo that is centred on the items and holds the first price. */
 export function getPreviewRegion(items: ScanItem[], photoSize: Size, height: number): BoundingBox {
@@ -15,7 +15,7 @@ export function getPreviewRegion(items: ScanItem[], photoSize: Size, height: num
     .flatMap((item) => compact([item.priceBoundingBox, item.labelBoundingBox]))
     .map((box) => scaleBox(box, photoSize));
   const [firstBox = { x: 0, y: 0, ...photoSize }] = boxes;
-  const maxShift = Math.max(0, height / 2 - FIRST_PRICE_MARGIN);
+  const maxShift = Math.max(0, (height - firstBox.height) / 2 - FIRST_PRICE_MARGIN);
   const centerY = clamp(
     getCenterY(mergeBoxes([firstBox, ...boxes])),
     getCenterY(firstBox) - maxShift,

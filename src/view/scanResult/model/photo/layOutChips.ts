@@ -13,20 +13,27 @@ import type { Size } from '~/shared/ui';
 
 const EDGE_MARGIN = 4;
 
-export interface Chip {
+interface Chip {
   priceBox: BoundingBox;
   size: Size;
 }
 
-function getChipFrame({ priceBox, size }: Chip, bounds: BoundingBox): BoundingBox {
-  // A chip would hide only some digits of a wider price, so it goes beside that price.
-  const coversPrice = priceBox.width <= size.width;
-  const x = coversPrice ? getCenterX(priceBox) - size.width / 2 : getRight(priceBox);
-  const y = getCenterY(priceBox) - size.height / 2;
+/** A chip would hide only some digits of a wider price, so it goes beside one where no other price is. */
+function getPreferredFrame(chip: Chip, allChips: Chip[]): BoundingBox {
+  const { priceBox, size } = chip;
+  const besideFrame = { ...size, x: getRight(priceBox), y: getCenterY(priceBox) - size.height / 2 };
+  const goesBeside =
+    priceBox.width > size.width &&
+    allChips.every((other) => other === chip || getBoxDistance(besideFrame, other.priceBox) > 0);
+  return goesBeside ? besideFrame : { ...besideFrame, x: getCenterX(priceBox) - size.width / 2 };
+}
+
+function clampFrame({ x, y, width, height }: BoundingBox, bounds: BoundingBox): BoundingBox {
   return {
-    ...size,
-    x: clamp(x, bounds.x + EDGE_MARGIN, getRight(bounds) - size.width - EDGE_MARGIN),
-    y: clamp(y, bounds.y, getBottom(bounds) - size.height),
+    x: clamp(x, bounds.x + EDGE_MARGIN, getRight(bounds) - width - EDGE_MARGIN),
+    y: clamp(y, bounds.y, getBottom(bounds) - height),
+    width,
+    height,
   };
 }
 
@@ -37,7 +44,7 @@ export function layOutChips<Value extends Chip>(
 ): (Value & { frame: BoundingBox })[] {
   const positionedChips: (Value & { frame: BoundingBox })[] = [];
   for (const chip of chips.filter(({ priceBox }) => containsCenter(bounds, priceBox))) {
-    const frame = getChipFrame(chip, bounds);
+    const frame = clampFrame(getPreferredFrame(chip, chips), bounds);
     const isClear = positionedChips.every((other) => getBoxDistance(frame, other.frame) > 0);
     if (isClear) positionedChips.push({ ...chip, frame });
   }

@@ -1,8 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
-import { clamp } from 'es-toolkit';
 
 import type { ScanPhoto } from '~/entity/scan';
 import { ActionBar, IconButton, Text } from '~/shared/ui';
@@ -10,7 +10,8 @@ import { ActionBar, IconButton, Text } from '~/shared/ui';
 import { PriceChipLayer } from './PriceChipLayer';
 import { ScanImage } from './ScanImage';
 
-const MAX_SCALE = 8;
+/** A double tap also zooms to this scale. */
+const MAX_SCALE = 4;
 const ZOOM_STEP = 2;
 
 interface ZoomablePhotoProps {

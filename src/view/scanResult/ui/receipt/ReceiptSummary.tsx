@@ -34,7 +34,7 @@ export function ReceiptSummary(): ReactNode {
           {amount && quote && <YouPayBadge showsRuleName amount={amount} quote={quote} />}
         </View>
         {scan.photo && (
-          <PhotoButton className="h-[92px] w-[68px] rounded-xl">
+          <PhotoButton className="h-[92px] w-[68px] rounded-xl border border-border">
             <ScanImage uri={scan.photo.uri} />
           </PhotoButton>
         )}

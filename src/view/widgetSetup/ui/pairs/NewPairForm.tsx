@@ -36,7 +36,7 @@ export function NewPairForm({ list }: { list: PairList }): ReactNode {
     return <Button icon="add" tone="subtle" label={t('widgets.addPair')} onPress={startPair} />;
 
   return (
-    <View className="gap-3 rounded-card bg-surface-subtle p-3">
+    <View className="gap-3 py-2">
       <Text role="heading" variant="label" className="px-1">
         {t('widgets.newPair')}
       </Text>

@@ -11,7 +11,7 @@ describe('names', () => {
     ['left of it', ['Soup        4.50', 'Salad       6.00'], ['Soup=4.5', 'Salad=6']],
     ['before a dot leader', ['Soup.........4.50'], ['Soup=4.5']],
     ['before a dash', ['Burger -23 PLN'], ['Burger=23']],
-    ['that touches it', ['Burger12'], ['Burger=12']],
+    ['that touches it', ['Burger12', 'Salad9'], ['Burger=12', 'Salad=9']],
     ['above it', ['Soup        Salad', '$4.50       $6.00'], ['Soup=4.5', 'Salad=6']],
     ['above its description', ['Margherita', 'tomato, basil', '9.50'], ['Margherita=9.5']],
     [

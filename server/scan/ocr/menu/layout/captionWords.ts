@@ -6,7 +6,8 @@ export const CAPTION_WORDS = [
   ...TAX_INCLUDED_CAPTIONS,
   's m l xl sm md lg reg small medium large regular half full single double',
   'glass bottle cup bowl pint hot ice iced',
-  'klein mittel gross glas flasche',
+  // The first pass can read ß as f.
+  'klein mittel gross grof glas flasche',
   'petit petite moyen moyenne grand verre bouteille pichet',
   'piccola piccolo media medio normale grande maxi calice bottiglia',
   'chica chico pequena pequeno mediana mediano familiar tapa racion copa botella',

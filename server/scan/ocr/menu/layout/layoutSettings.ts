@@ -7,6 +7,8 @@ export const MAX_USUAL_PRICE_RATIO = 60;
 /** The same for another notation, where a lost decimal mark is the likelier cause. */
 export const MAX_UNUSUAL_PRICE_RATIO = 15;
 export const MIN_PRICE_COUNT_FOR_MEDIAN = 4;
+/** Relative to the glyphs of the other prices in its column. */
+export const MIN_PRICE_SCALE = 0.7;
 export const MIN_TRAILING_NUMBER_SHARE = 0.3;
 
 /** The widest gap between the words or the spaced letters of one line. */
@@ -40,6 +42,8 @@ export const MIN_PLAIN_HEADING_SCALE = 0.95;
 export const MIN_HEADING_GAP = 0.2;
 export const MAX_HEADING_LENGTH = 45;
 
-export const MAX_NAME_LENGTH = 60;
+/** In glyph heights: about 55 Latin letters. */
+export const MAX_NAME_WIDTH = 35;
+export const MIN_SENTENCE_WORD_COUNT = 7;
 /** Less confident text is probably in a script that the first pass does not know. */
 export const MIN_LEGIBLE_CONFIDENCE = 0.8;

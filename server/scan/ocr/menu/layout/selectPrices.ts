@@ -5,6 +5,8 @@ import {
   MAX_UNUSUAL_PRICE_RATIO,
   MAX_USUAL_PRICE_RATIO,
   MIN_PRICE_COUNT_FOR_MEDIAN,
+  MIN_PRICE_SCALE,
+  MIN_SENTENCE_WORD_COUNT,
 } from './layoutSettings';
 import { isBareInteger, removeNameNumbers } from './removeNameNumbers';
 import { getMedian } from '../../statistics';
@@ -15,13 +17,24 @@ function getStyle(price: MenuPrice): string {
   return [isBareInteger(price), price.hasFraction, price.isInline].join();
 }
 
+function isInColumnOf(price: MenuPrice, other: MenuPrice): boolean {
+  return (
+    getHorizontalGap(price, other) < 0 &&
+    price.block.glyphHeight >= MIN_PRICE_SCALE * other.block.glyphHeight
+  );
+}
+
+function isSentence(block: MenuBlock): boolean {
+  return block.text.split(' ').length >= MIN_SENTENCE_WORD_COUNT || isDescription(block);
+}
+
 /** Rejects house numbers, page numbers and the surcharges inside descriptions. */
 function fitsLayout(price: MenuPrice, usualPrices: MenuPrice[], blocks: MenuBlock[]): boolean {
-  if (usualPrices.includes(price)) return true;
-  if (price.isInline) return !isBareInteger(price) && !isDescription(price.block);
-  if (usualPrices.some((usual) => getHorizontalGap(usual, price) < 0)) return true;
+  if (usualPrices.length > 1 && usualPrices.includes(price)) return true;
+  if (price.isInline) return !isBareInteger(price) && !isSentence(price.block);
+  if (usualPrices.some((usual) => isInColumnOf(price, usual))) return true;
   const left = findLeftNeighbor(price.block, blocks);
-  return !isBareInteger(price) && !(left && isDescription(left));
+  return !isBareInteger(price) && !(left && isSentence(left));
 }
 
 function fitsMagnitude(price: MenuPrice, usualPrices: MenuPrice[]): boolean {

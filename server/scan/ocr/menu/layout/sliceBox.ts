@@ -4,11 +4,13 @@ import type { TextRange } from '@core/price/printedPrice';
 import type { MenuBlock } from '../MenuEntry';
 
 const WIDE_CHARACTER_PATTERN = /[\u2e80-\uffef]/g;
+const NARROW_CHARACTER_PATTERN = /[., ]/g;
 /** The advance of a digit, in glyph heights. */
 const MAX_CELL_WIDTH = 0.8;
 
 function countCells(text: string): number {
-  return text.replace(WIDE_CHARACTER_PATTERN, '  ').length;
+  const narrowCount = text.match(NARROW_CHARACTER_PATTERN)?.length ?? 0;
+  return text.replace(WIDE_CHARACTER_PATTERN, '  ').length - narrowCount / 2;
 }
 
 /**

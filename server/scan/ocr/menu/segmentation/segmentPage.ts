@@ -34,16 +34,14 @@ async function splitBlocks(page: MenuPage): Promise<MenuBlock[]> {
   return cells.filter((cell) => !isTexture(cell));
 }
 
-const getArea = (blocks: OcrBlock[]): number => sumBy(blocks, ({ box }) => box.width * box.height);
-
 /** Returns `page` with one block per cell, and with each dish and its price in a row. */
 export async function segmentPage(page: MenuPage): Promise<SegmentedPage> {
   const [columns, rows] = partition(
     page.blocks,
     ({ box }) => box.height > MIN_COLUMN_ELONGATION * box.width
   );
-  if (getArea(columns) <= getArea(rows))
-    return { ...page, blocks: await splitBlocks(page), mapToOriginal: identity };
+  const isVertical = sumBy(columns, ({ box }) => box.height) > sumBy(rows, ({ box }) => box.width);
+  if (!isVertical) return { ...page, blocks: await splitBlocks(page), mapToOriginal: identity };
 
   const rotatedPage = rotatePage({ ...page, blocks: columns });
   const rowCells = await splitBlocks({ ...page, blocks: rows });

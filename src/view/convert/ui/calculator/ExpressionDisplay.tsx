@@ -10,7 +10,9 @@ import { Text } from '~/shared/ui';
 import { useConvertState } from '../../model/ConvertStateContext';
 import type { CalculatorState } from '../../model/getInputState';
 
-/** Shows the end of the expression. A long one scrolls sideways. */
+const MAX_FULL_SIZE_LENGTH = 17;
+
+/** A long expression gets smaller type, wraps between its numbers and scrolls to its last lines. */
 export function ExpressionDisplay({ expression, isSelected }: CalculatorState): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -25,23 +27,25 @@ export function ExpressionDisplay({ expression, isSelected }: CalculatorState): 
 
   const labelKey = isInvalid ? 'invalidExpression' : 'expression';
   return (
-    <View className="flex-1">
+    <View className="flex-1 py-[5px]">
       <ScrollView
         ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="grow-0"
-        contentContainerClassName="grow items-center justify-end gap-0.5 pr-1"
+        alwaysBounceVertical={false}
+        className="max-h-[50px] grow-0"
+        contentContainerClassName="flex-row items-end justify-end gap-0.5 pr-1"
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
         <View
           accessible
           aria-label={t(`convert.calculator.${labelKey}`, { expression: text })}
-          className={`border-b-2 ${isInvalid ? 'border-danger' : 'border-transparent'} ${isSelected ? 'rounded-md bg-primary-subtle px-1' : ''}`}>
-          <Text variant="amount" color={expression ? 'foreground' : 'foreground-secondary'}>
+          className={`shrink border-b-2 ${isInvalid ? 'border-danger' : 'border-transparent'} ${isSelected ? 'rounded-md bg-primary-subtle px-1' : ''}`}>
+          <Text
+            variant={text.length > MAX_FULL_SIZE_LENGTH ? 'subheading' : 'amount'}
+            className="text-right"
+            color={expression ? 'foreground' : 'foreground-secondary'}>
             {text}
           </Text>
         </View>
-        <View className="h-7 w-0.5 rounded-full bg-primary" />
+        <View className="mb-1 h-6 w-0.5 rounded-full bg-primary" />
       </ScrollView>
       {error !== undefined && (
         <Text role="alert" variant="caption" color="danger" className="pr-2 text-right">

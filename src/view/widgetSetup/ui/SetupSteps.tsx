@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Banner, ListSection, Text } from '~/shared/ui';
-
-import { NumberBadge } from './NumberBadge';
+import { Banner, StepList } from '~/shared/ui';
 
 export function SetupSteps(): ReactNode {
   const { t } = useTranslation();
@@ -17,14 +15,7 @@ export function SetupSteps(): ReactNode {
   ];
   return (
     <View className="gap-3">
-      <ListSection>
-        {steps.map((step, index) => (
-          <View key={step} accessible className="flex-row items-center gap-3 p-4">
-            <NumberBadge number={index + 1} />
-            <Text className="flex-1">{step}</Text>
-          </View>
-        ))}
-      </ListSection>
+      <StepList steps={steps} />
       <Banner icon="bulb-outline" tone="subtle" message={t(`widgets.steps.${platform}.tip`)} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ const TABS = ['gallery', 'pairs', 'steps'] as const;
 
 export function WidgetSetupView(): ReactNode {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('gallery');
+  const { tab: tabParameter } = useLocalSearchParams();
+  const [tab, setTab] = useState(TABS.find((name) => name === tabParameter) ?? 'gallery');
   return (
     <Screen>
       <StackHeader title={t('settings.widgets')} />

@@ -8,8 +8,7 @@ import type { StackNode, WidgetNode } from '@core/widget/layout/widgetNode';
 import { Flag } from '~/entity/currency';
 import { useThemeColors } from '~/shared/theme';
 import { Icon, PressableScale } from '~/shared/ui';
-
-import { PreviewText } from './PreviewText';
+import { PreviewText } from '~/widget/previewGallery';
 
 const ICONS = {
   globe: 'globe-outline',
@@ -41,7 +40,7 @@ export function PreviewNode({ node, parent, index = 0, onKeyPress }: PreviewNode
   const colors = useThemeColors();
   const gapStyle = getGapStyle(parent, index);
 
-  if (node.type === 'text') return <PreviewText node={node} style={gapStyle} />;
+  if (node.type === 'text') return <PreviewText {...node} style={gapStyle} />;
   if (!('children' in node)) {
     return (
       <View style={[gapStyle, node.type === 'spacer' && { flex: 1 }]}>

@@ -10,7 +10,7 @@ import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
 import { ProBadge } from '~/feature/featureGate';
 import { useNow } from '~/shared/lib/useNow';
 import { SCREEN_MARGIN } from '~/shared/theme';
-import { Card, Text } from '~/shared/ui';
+import { PreviewCard } from '~/widget/previewGallery';
 
 import { PreviewNode } from './PreviewNode';
 
@@ -38,23 +38,13 @@ export function WidgetCard({ kind, snapshot }: WidgetCardProps): ReactNode {
   const { root } = layOutWidget({ ...snapshot, isPro: true }, widget, useNow());
 
   return (
-    <Card>
-      <View className="items-center bg-brand py-4">
-        <View className="bg-surface" style={{ ...frame, borderRadius: WIDGET_RADIUS }}>
-          <PreviewNode node={root} onKeyPress={pressKey} />
-        </View>
+    <PreviewCard
+      title={t(`widgets.names.${kind}`)}
+      description={t(`widgets.descriptions.${kind}`)}
+      badge={!isFree && !snapshot.isPro && <ProBadge />}>
+      <View className="bg-surface" style={{ ...frame, borderRadius: WIDGET_RADIUS }}>
+        <PreviewNode node={root} onKeyPress={pressKey} />
       </View>
-      <View className="gap-0.5 px-4 py-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text role="heading" variant="body-strong">
-            {t(`widgets.names.${kind}`)}
-          </Text>
-          {!isFree && !snapshot.isPro && <ProBadge />}
-        </View>
-        <Text variant="caption" color="foreground-secondary">
-          {t(`widgets.descriptions.${kind}`)}
-        </Text>
-      </View>
-    </Card>
+    </PreviewCard>
   );
 }

@@ -4,10 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { formatPairTitle, parsePairCode } from '@core/currency/currencyPair';
 import { Flag } from '~/entity/currency';
-import { AmountText, Card, DragHandle, IconButton } from '~/shared/ui';
+import { AmountText, Card, DragHandle, IconButton, NumberBadge } from '~/shared/ui';
 
 import type { PairList } from '../../model/usePairList';
-import { NumberBadge } from '../NumberBadge';
 
 const MIN_SCREEN_WIDTH_FOR_FLAGS = 360;
 

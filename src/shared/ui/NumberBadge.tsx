@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '~/shared/ui';
+import { Text } from './Text';
 
 export function NumberBadge({ number }: { number: number }): ReactNode {
   return (

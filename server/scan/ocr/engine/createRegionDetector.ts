@@ -2,18 +2,12 @@ import { type InferenceSession, Tensor } from 'onnxruntime-node';
 import { type Box, DetectionService, Image, type OrtModule } from 'paddleocr';
 import sharp from 'sharp';
 
-import type { BoundingBox } from '@core/api/scan';
-
 import type { RgbImage } from '../OcrPage';
 import { MAX_REGION_COUNT } from './engineSettings';
 import { orientRegion, type Point, type Region } from './geometry';
 
-/** Finds the lines of text in `area`, which the model sees enlarged by `scale`. */
-export type RegionDetector = (
-  photo: RgbImage,
-  area: BoundingBox,
-  scale: number
-) => Promise<Region[]>;
+/** Finds the lines of text in `image`, which the model sees enlarged by `scale`. */
+export type RegionDetector = (image: RgbImage, scale: number) => Promise<Region[]>;
 
 /** The model takes side lengths that are multiples of its stride. */
 const MODEL_STRIDE = 32;
@@ -28,21 +22,16 @@ export function createRegionDetector(session: InferenceSession): RegionDetector 
     unclipRatio: 1.6,
   });
 
-  return async ({ data, width: photoWidth, height: photoHeight }, area, scale) => {
-    const width = roundSideLength(area.width * scale);
-    const height = roundSideLength(area.height * scale);
-    const pixels = await sharp(data, {
-      raw: { width: photoWidth, height: photoHeight, channels: 3 },
-    })
-      .extract({ left: area.x, top: area.y, width: area.width, height: area.height })
+  return async (image, scale) => {
+    const width = roundSideLength(image.width * scale);
+    const height = roundSideLength(image.height * scale);
+    const raw = { width: image.width, height: image.height, channels: 3 } as const;
+    const pixels = await sharp(image.data, { raw })
       .resize(width, height, { fit: 'fill' })
       .toBuffer();
-    const boxes = await service.run(new Image(width, height, 3, pixels));
-    const mapToPhoto = ({ x, y }: Point): Point => ({
-      x: area.x + (x * area.width) / width,
-      y: area.y + (y * area.height) / height,
-    });
-    return boxes.flatMap((box) => createRegion(box, mapToPhoto) ?? []);
+    const boxes = await service.run(new Image(width, height, raw.channels, pixels));
+    const boxScale = { x: image.width / width, y: image.height / height };
+    return boxes.flatMap((box) => createRegion(box, boxScale) ?? []);
   };
 }
 
@@ -50,11 +39,13 @@ function roundSideLength(length: number): number {
   return Math.min(MAX_SIDE_LENGTH, Math.max(1, Math.round(length / MODEL_STRIDE)) * MODEL_STRIDE);
 }
 
-function createRegion({ points }: Box, mapToPhoto: (point: Point) => Point): Region | undefined {
+function createRegion({ points }: Box, scale: Point): Region | undefined {
   if (!points) return undefined;
   const [topLeft, topRight, bottomRight, bottomLeft] = points;
-  const getMidpoint = (first: Point, second: Point): Point =>
-    mapToPhoto({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+  const getMidpoint = (first: Point, second: Point): Point => ({
+    x: ((first.x + second.x) / 2) * scale.x,
+    y: ((first.y + second.y) / 2) * scale.y,
+  });
   const left = getMidpoint(topLeft, bottomLeft);
   const right = getMidpoint(topRight, bottomRight);
   const top = getMidpoint(topLeft, topRight);

@@ -9,11 +9,15 @@ export const MIN_DETECTED_LINE_HEIGHT = 19;
 export const TARGET_DETECTED_LINE_HEIGHT = 26;
 export const FINE_DETECTION_PIXEL_COUNT = 1_000_000;
 export const TEXT_AREA_MARGIN_SHARE = 0.05;
-/** The detector misses or splits very tall glyphs, so a sparse page gets a second, coarse pass. */
-export const COARSE_DETECTION_PIXEL_COUNT = 50_000;
+/**
+ * The detector misses or splits very tall glyphs, so a sparse page also gets coarse passes. Each
+ * adds the regions whose shorter side is at least a share of the photo's.
+ */
+export const COARSE_PASSES = [
+  { pixelCount: 50_000, minThicknessShare: 0.12 },
+  { pixelCount: 10_000, minThicknessShare: 0.3 },
+];
 export const MAX_SPARSE_REGION_COUNT = 30;
-/** A large region's shorter side is at least this share of the photo's shorter side. */
-export const MIN_LARGE_REGION_SHARE = 0.12;
 /** A smaller region inside a large one is separate text, such as cents or a symbol. */
 export const MIN_FRAGMENT_SIZE_RATIO = 0.6;
 /** Bounds the recognition time of a page of dense print. */

@@ -1,86 +1,70 @@
-import { medianBy } from 'es-toolkit';
+import { clamp, medianBy } from 'es-toolkit';
 
-import type { BoundingBox } from '@core/api/scan';
 import { mergeBoxes } from '@core/price/boxes';
 
+import { padBox } from '../menu/boxGeometry';
 import type { RgbImage } from '../OcrPage';
-import {
-  COARSE_DETECTION_PIXEL_COUNT,
-  DETECTION_PIXEL_COUNT,
-  FINE_DETECTION_PIXEL_COUNT,
-  MAX_DETECTION_SCALE,
-  MAX_SPARSE_REGION_COUNT,
-  MIN_DETECTED_LINE_HEIGHT,
-  MIN_FRAGMENT_SIZE_RATIO,
-  MIN_LARGE_REGION_SHARE,
-  TARGET_DETECTED_LINE_HEIGHT,
-  TEXT_AREA_MARGIN_SHARE,
-} from './engineSettings';
-import { containsPoint, getBounds, getThickness, type Region, type Size } from './geometry';
+import { addLargeRegions } from './addLargeRegions';
+import * as settings from './engineSettings';
+import { estimateTextAngle } from './estimateTextAngle';
+import { getThickness, orientRegion, type Region, rotatePoint, type Size } from './geometry';
 import type { OcrModels } from './loadOcrModels';
+import { mapToPage, mapToPhoto } from './pageSpace';
+import { sampleRegion } from './sampleRegion';
 
-/** Detects at a moderate resolution, and once more for fine print or for a tag's very large print. */
-export async function findTextRegions(
-  photo: RgbImage,
-  { detectRegions }: OcrModels
-): Promise<Region[]> {
-  const photoArea = { x: 0, y: 0, width: photo.width, height: photo.height };
-  const scale = getScale(photo, DETECTION_PIXEL_COUNT);
-  let regions = await detectRegions(photo, photoArea, scale);
+/** Detects once, and again for fine print, for text that is not level, and for very large print. */
+export async function findTextRegions(photo: RgbImage, models: OcrModels): Promise<Region[]> {
+  const scale = getScale(photo, settings.DETECTION_PIXEL_COUNT);
+  let regions = await models.detectRegions(photo, scale);
 
-  const lineHeight = medianBy(regions, getThickness);
-  if (lineHeight * scale < MIN_DETECTED_LINE_HEIGHT) {
-    const textArea = findTextArea(regions, photo);
-    const maxScale = getScale(textArea, FINE_DETECTION_PIXEL_COUNT);
-    regions = await detectRegions(
-      photo,
-      textArea,
-      Math.min(TARGET_DETECTED_LINE_HEIGHT / lineHeight, maxScale)
-    );
+  const isFinePrint =
+    regions.length > 0 &&
+    medianBy(regions, getThickness) * scale < settings.MIN_DETECTED_LINE_HEIGHT;
+  const isTurned = Math.abs(estimateTextAngle(regions)) > settings.MAX_LEVEL_ANGLE;
+  if (isFinePrint || isTurned) regions = await redetectTextArea(photo, regions, models);
+  if (regions.length > settings.MAX_SPARSE_REGION_COUNT) return regions;
+
+  for (const { pixelCount, minThicknessShare } of settings.COARSE_PASSES) {
+    const coarseRegions = await models.detectRegions(photo, getScale(photo, pixelCount));
+    const minThickness = minThicknessShare * getThickness(photo);
+    const largeRegions = coarseRegions.filter((region) => getThickness(region) >= minThickness);
+    regions = addLargeRegions(regions, largeRegions);
   }
-  if (regions.length > MAX_SPARSE_REGION_COUNT) return regions;
-
-  const coarseRegions = await detectRegions(
-    photo,
-    photoArea,
-    getScale(photo, COARSE_DETECTION_PIXEL_COUNT)
-  );
-  const minThickness = MIN_LARGE_REGION_SHARE * getThickness(photo);
-  return addLargeRegions(
-    regions,
-    coarseRegions.filter((region) => getThickness(region) >= minThickness)
-  );
+  return regions;
 }
 
 function getScale({ width, height }: Size, pixelCount: number): number {
-  return Math.min(MAX_DETECTION_SCALE, Math.sqrt(pixelCount / (width * height)));
+  return Math.min(settings.MAX_DETECTION_SCALE, Math.sqrt(pixelCount / (width * height)));
 }
 
-/** Leaves a margin for the lines that the first pass missed. */
-function findTextArea(regions: Region[], photo: Size): BoundingBox {
-  const margin = TEXT_AREA_MARGIN_SHARE * Math.max(photo.width, photo.height);
-  return mergeBoxes(
-    regions.map((region) =>
-      getBounds(
-        { ...region, width: region.width + 2 * margin, height: region.height + 2 * margin },
-        photo
-      )
-    )
+/** Detects in a level crop around `regions`, with a margin for the lines that they miss. */
+async function redetectTextArea(
+  photo: RgbImage,
+  regions: Region[],
+  models: OcrModels
+): Promise<Region[]> {
+  const angle = estimateTextAngle(regions);
+  const margin = settings.TEXT_AREA_MARGIN_SHARE * getThickness(photo);
+  const boxes = regions.map((region) => mapToPage(orientRegion(region, angle), angle));
+  const area = padBox(mergeBoxes(boxes), margin);
+  const scale = clamp(
+    settings.TARGET_DETECTED_LINE_HEIGHT / medianBy(regions, getThickness),
+    getScale(area, settings.DETECTION_PIXEL_COUNT),
+    getScale(area, settings.FINE_DETECTION_PIXEL_COUNT)
   );
-}
-
-/** Adds each large region that is not yet detected whole, in place of its fragments. */
-function addLargeRegions(regions: Region[], largeRegions: Region[]): Region[] {
-  const isFragment = (region: Region, large: Region): boolean =>
-    containsPoint(large, region.center) && region.height > MIN_FRAGMENT_SIZE_RATIO * large.height;
-  const isWhole = (region: Region, large: Region): boolean =>
-    containsPoint(large, region.center) &&
-    region.width * region.height > MIN_FRAGMENT_SIZE_RATIO * large.width * large.height;
-  const additions = largeRegions.filter(
-    (large) => !regions.some((region) => isWhole(region, large))
-  );
-  return [
-    ...regions.filter((region) => !additions.some((large) => isFragment(region, large))),
-    ...additions,
-  ];
+  const crop = sampleRegion(photo, mapToPhoto(area, angle), {
+    width: area.width * scale,
+    height: area.height * scale,
+  });
+  return (await models.detectRegions(crop, 1))
+    .map((region) => ({
+      center: rotatePoint(
+        { x: area.x + region.center.x / scale, y: area.y + region.center.y / scale },
+        angle
+      ),
+      width: region.width / scale,
+      height: region.height / scale,
+      angle: region.angle + angle,
+    }))
+    .map((region) => orientRegion(region, 0));
 }

@@ -2,8 +2,9 @@ import type { BoundingBox } from '@core/api/scan';
 
 import type { OcrPage, RgbImage } from '../OcrPage';
 import { findTextRegions } from './findTextRegions';
-import { getBounds, type Region, rotatePoint, scaleBox, type Size } from './geometry';
+import { getBounds, type Region, scaleBox, type Size } from './geometry';
 import type { OcrModels } from './loadOcrModels';
+import { mapToPage, mapToPhoto } from './pageSpace';
 import { readUprightText } from './readUprightText';
 import { sampleRegion } from './sampleRegion';
 
@@ -23,16 +24,6 @@ export async function readPage(photo: RgbImage, models: OcrModels): Promise<OcrP
       models.recognizeRegion(image, mapToPhoto({ ...image, x: 0, y: 0 }, 0)),
     locateInPhoto: (box) => getRelativeBounds(mapToPhoto(box, pageAngle), photo),
   };
-}
-
-function mapToPage({ center, width, height }: Region, pageAngle: number): BoundingBox {
-  const { x, y } = rotatePoint(center, -pageAngle);
-  return { x: x - width / 2, y: y - height / 2, width, height };
-}
-
-function mapToPhoto({ x, y, width, height }: BoundingBox, pageAngle: number): Region {
-  const center = rotatePoint({ x: x + width / 2, y: y + height / 2 }, pageAngle);
-  return { center, width, height, angle: pageAngle };
 }
 
 function getRelativeBounds(region: Region, photo: Size): BoundingBox {

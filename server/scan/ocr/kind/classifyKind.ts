@@ -1,10 +1,10 @@
 import type { ScanKind } from '@core/api/scan';
 import type { TextBlock } from '@core/price/textBlock';
 
-import { readReceiptLines } from '../receipt/lines/readReceiptLines';
 import { isMenu } from './isMenu';
 import { isReceipt } from './isReceipt';
 import { measurePriceHeights } from './measurePriceHeights';
+import { readReceiptLines } from '../receipt/lines/readReceiptLines';
 
 export function classifyKind(blocks: TextBlock[], currencyCode?: string): ScanKind {
   const priceHeights = measurePriceHeights(blocks);

@@ -1,12 +1,12 @@
 import type { TextBlock } from '@core/price/textBlock';
 
-import { MIN_LINE_ELONGATION } from '../engine/engineSettings';
 import {
   MAX_TAG_PEER_COUNT,
   MAX_TAG_PRICE_COUNT,
   MIN_PEER_HEIGHT_RATIO,
   MIN_PROMINENT_HEIGHT_RATIO,
 } from './kindSettings';
+import { MIN_LINE_ELONGATION } from '../engine/engineSettings';
 
 /** A menu has several prices of one size, or vertical writing, whereas one price dominates a tag. */
 export function isMenu(blocks: TextBlock[], priceHeights: number[]): boolean {

@@ -5,6 +5,5 @@ export const TOTAL_ROLES: LineRole[] = ['due', 'total'];
 export const SUM_ROLES: LineRole[] = [...TOTAL_ROLES, 'subtotal', 'net', 'count'];
 /** Lines that change the bill and are listed as items. */
 export const ADJUSTMENT_ROLES: LineRole[] = ['service', 'rounding', 'discount'];
-export const PAYMENT_ROLES: LineRole[] = ['cash', 'card', 'change'];
 /** Lines that can be a percentage of the bill without being a tax. */
 export const NON_TAX_ROLES: LineRole[] = [...ADJUSTMENT_ROLES, 'tip', 'note', 'change'];

@@ -25,7 +25,8 @@ export const TOTAL_EVIDENCE_WEIGHTS = {
   foreignCurrency: -4,
   bareNumber: -1,
   largestSoFar: 0.5,
-  fractionOfBill: -5,
+  fractionOfSum: -5,
+  fractionOfItem: -5,
   multipleOfBill: -5,
 };
 export const MIN_TOTAL_SCORE = 2;

@@ -38,7 +38,9 @@ export function findItemCandidates(lines: ReceiptLine[], totalLine?: PricedLine)
     return index <= (lastItem?.index ?? -1);
   }
 
-  return billLines
-    .filter((line) => !sumLines.includes(line))
-    .map((line) => ({ line, amount: getSignedAmount(line), isLikely: isLikelyItem(line) }));
+  return billLines.map((line) => ({
+    line,
+    amount: getSignedAmount(line),
+    isLikely: isLikelyItem(line),
+  }));
 }

@@ -16,7 +16,7 @@ export interface ItemText {
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,3})?`;
 const UNIT = '(?:kg|lb|ks|szt|stk?|pcs?|ea|und?|vnt|tk|kpl|db|[个個点份瓶杯碗件位])';
 const TIMES = '[x×*@]';
-const CURRENCY = '(?:[$¥€£]|rm|rp)';
+const CURRENCY = '(?:[$¥€£]|rm|rp|rs|kr|eur|chf)';
 const UNIT_PRICE = String.raw`${CURRENCY}? ?\d+[.,]\d\d(?!\d? ?[cm]?l)`;
 const MULTIPLIER = `${NUMBER} ?${UNIT}?\\.? ?${TIMES}`;
 

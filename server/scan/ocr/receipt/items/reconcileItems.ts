@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { isSameAmount } from '../arithmetic';
+import { SUM_ROLES } from '../lineRoles';
 import type { ItemCandidate } from './findItemCandidates';
 
 /** Returns the likeliest selection that adds up to one of `targetSums`, or else the likely items. */
@@ -14,6 +15,9 @@ export function reconcileItems(candidates: ItemCandidate[], targetSums: number[]
 
 function* generateSelections(candidates: ItemCandidate[]): Generator<ItemCandidate[]> {
   const likely = candidates.filter(({ isLikely }) => isLikely);
+  const possible = candidates.filter(
+    ({ isLikely, line }) => isLikely || !SUM_ROLES.includes(line.role)
+  );
   yield likely;
   // One line is misjudged.
   for (const misjudged of candidates.toReversed()) {
@@ -21,12 +25,10 @@ function* generateSelections(candidates: ItemCandidate[]): Generator<ItemCandida
   }
   // One line, or each of the last lines, is a discount without a sign or a known keyword.
   for (const [index, discount] of likely.entries()) yield likely.with(index, negate(discount));
-  yield [
-    ...likely,
-    ...candidates.slice(candidates.findLastIndex(({ isLikely }) => isLikely) + 1).map(negate),
-  ];
+  const trailing = possible.slice(possible.findLastIndex(({ isLikely }) => isLikely) + 1);
+  yield [...likely, ...trailing.map(negate)];
   // Numbers in the header, or sums with illegible labels, surround the items.
-  for (const lines of [likely, candidates]) {
+  for (const lines of [likely, possible]) {
     for (let end = 1; end <= lines.length; end++) {
       for (let start = 0; start < Math.min(end, lines.length / 2); start++)
         yield lines.slice(start, end);

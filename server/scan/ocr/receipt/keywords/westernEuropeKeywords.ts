@@ -3,7 +3,7 @@ import type { KeywordSet } from './KeywordSet';
 export const WESTERN_EUROPE_KEYWORDS: Record<string, KeywordSet> = {
   en: {
     due: 'grand total, total due, amount due, balance due, to pay, payable, final total, nett total, total nett, total rounded, rounded total, bill amount, bill total',
-    total: 'total, amount, balance, ttl, amt, gross',
+    total: 'total, amount, balance, ttl, amt',
     subtotal: 'subtotal, sub-total, subttl, subtl, subtot, food total',
     net: 'net, nett, taxable, vatable, excl, excluding, exclusive, before tax, before vat, before gst, pre-tax, ex vat, ex gst, exempt, zero rated, net total, net amount, net sales',
     tax: 'tax, taxes, sales tax, service tax, state tax, city tax, local tax, food tax, total tax, tax total, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, total gst, total vat',

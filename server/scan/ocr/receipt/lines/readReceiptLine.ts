@@ -6,6 +6,7 @@ import { countLetters } from '@core/price/tag/countLetters';
 
 import type { OcrBlock } from '../../OcrPage';
 import { findKeywordKinds } from '../keywords/findKeywordKinds';
+import { TOTAL_ROLES } from '../lineRoles';
 import type { ReceiptLine } from '../ReceiptLine';
 import { MAX_CHARACTER_WIDTH, MAX_SUFFIX_LETTER_COUNT, MAX_TAX_RATE } from '../receiptSettings';
 import { findLineRole } from './findLineRole';
@@ -35,11 +36,16 @@ export function readReceiptLine(
 
   const finalPrice = findFinalPrice(prices);
   if (!finalPrice) return { ...line, labelBlocks: row };
-  const { block, start, end, amount, currencyCodes, hasFraction, isBare } = finalPrice;
+  const { block, start, end, amount, hasFraction, isBare } = finalPrice;
   const blockIndex = row.indexOf(block);
   const suffix = block.text.slice(end) + joinBlocks(row.slice(blockIndex + 1)).text;
-  if (countLetters(suffix) > MAX_SUFFIX_LETTER_COUNT) return { ...line, labelBlocks: row };
+  const isTotal = TOTAL_ROLES.includes(line.role) && !isBare;
+  if (!isTotal && countLetters(suffix) > MAX_SUFFIX_LETTER_COUNT)
+    return { ...line, labelBlocks: row };
 
+  // A currency code may be in the block before or after its amount.
+  const rowPrice = findPrices(text, currencyCode).findLast((price) => price.amount.eq(amount));
+  const { currencyCodes } = rowPrice ?? finalPrice;
   const [prefixBox, box] = splitBox(block, start);
   const prefix = { ...block, text: block.text.slice(0, start).trim(), box: prefixBox };
   const hasPrefix = start > 0 || prefixBox.width > prefixBox.height;

@@ -5,10 +5,11 @@ const REPAIRS: Record<string, [RegExp, string]> = {
   letterForLaterZero: [/(?<=\d[.,]?[Oo]{0,2})[Oo](?![A-NP-Za-np-z]|[Oo][A-NP-Za-np-z])/g, '0'],
   letterForFirstZero: [/(?<=^[^Nn]?| )[Oo](?=[., ]\d\d$)/, '0'],
   spaceAtSeparator: [/(?<=\d)(?: ([.,]) ?|([.,]) )(?=\d{2,3}\D{0,6}$)/, '$1$2'],
-  doubledSeparator: [/(?<=\d)[.,]([.,])(?=\d)/g, '$1'],
+  doubledSeparator: [/(?<=\d)[.,] ?([.,])(?=\d)/g, '$1'],
   parenthesesForMinus: [/^\(([$£]?\d+[.,][\d.,]{2,})\)$/, '-$1'],
   attachedTaxClass: [/(?<=\d[.,]\d\d)[A-Z*]$/, ''],
-  unitPriceTouchingLineTotal: [/(?<=[x×*@] ?\d{1,4}[.,]\d\d)(?=\d{1,4}[.,]\d\d$)/i, '  '],
+  unitPriceTouchingLineTotal: [/(?<=[x×*@] ?\d{1,4}[.,]\d\d)(?=\d[.,]\d\d$)/i, '  '],
+  touchingAmounts: [/(?<=\d[.,]\d\d)(?=\d{2,4}[.,]\d\d$)/, '  '],
 };
 
 export function repairAmountText(text: string): string {

@@ -10,27 +10,31 @@ import { isSumOfPrecedingLines } from './isSumOfPrecedingLines';
  */
 export function correctMisreadSums(lines: ReceiptLine[]): ReceiptLine[] {
   const pricedLines = lines.filter(isPriced);
+  const findRepetitions = (line: PricedLine): PricedLine[] =>
+    pricedLines.filter(
+      ({ index, price }) => index !== line.index && price.amount === line.price.amount
+    );
   const isConfirmed = (line: PricedLine): boolean =>
     isSumOfPrecedingLines(line, pricedLines) ||
     isPaidInCash(line.price.amount, pricedLines) ||
-    pricedLines.some(
-      ({ index, role, price }) =>
-        index !== line.index &&
-        ['card', ...SUM_ROLES].includes(role) &&
-        price.amount === line.price.amount
-    );
+    findRepetitions(line).some(({ role }) => role === 'card');
 
   return lines.map((line) => {
-    if (!isPriced(line) || !SUM_ROLES.includes(line.role) || isConfirmed(line)) return line;
-    const corrections = listCorrections(line).filter((amount) => amount > 0);
-    return corrections.map((amount) => replaceAmount(line, amount)).find(isConfirmed) ?? line;
+    if (!isPriced(line) || !SUM_ROLES.includes(line.role)) return line;
+    if (findRepetitions(line).length > 0 || isConfirmed(line)) return line;
+    return (
+      listCorrections(line)
+        .map((amount) => replaceAmount(line, amount))
+        .find(isConfirmed) ?? line
+    );
   });
 }
 
 function listCorrections({ price: { amount, hasFraction, currencyCodes } }: PricedLine): number[] {
-  const withoutFirstDigit = Number(String(amount).replace(/^\d(?=[1-9])/, ''));
+  // No symbol resembles a 1.
+  const withoutSymbol = Number(String(amount).replace(/^[2-9](?=[1-9])/, ''));
   return [
     ...(hasFraction ? [] : [restoreCents(amount)]),
-    ...(currencyCodes.length > 0 ? [] : [withoutFirstDigit]),
+    ...(currencyCodes.length > 0 ? [] : [withoutSymbol]),
   ];
 }

@@ -3,13 +3,14 @@ import { sumBy } from 'es-toolkit';
 import { countLetters } from '@core/price/tag/countLetters';
 
 import { getSignedAmount, isSameAmount } from '../arithmetic';
+import { SUM_ROLES } from '../lineRoles';
 import { isPriced, type PricedLine, type ReceiptLine } from '../ReceiptLine';
 import { MAX_TAX_ABBREVIATION_LENGTH } from '../receiptSettings';
 
 /** An unknown abbreviation whose amount leads from the subtotal to the total is a local tax. */
 export function labelAddedTaxes(lines: ReceiptLine[], totalLine: PricedLine): ReceiptLine[] {
   const billLines = lines.slice(0, totalLine.index).filter(isPriced);
-  const subtotalIndex = billLines.findLastIndex(({ role }) => role === 'subtotal');
+  const subtotalIndex = billLines.findLastIndex(({ role }) => SUM_ROLES.includes(role));
   const summaryLines = billLines.slice(subtotalIndex);
   if (
     subtotalIndex < 0 ||

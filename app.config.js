@@ -8,6 +8,7 @@ const { version } = require('./package.json');
 const createWidgetPlugins = require('./scripts/appConfig/createWidgetPlugins');
 const getWidgetStrings = require('./scripts/appConfig/getWidgetStrings');
 const mapNativeLocales = require('./scripts/appConfig/mapNativeLocales');
+const withWatchStrings = require('./scripts/appConfig/withWatchStrings');
 const { PALETTE } = require('./src/shared/theme/palette.ts');
 
 const APPLICATION_ID = 'app.pennyglass';
@@ -49,6 +50,7 @@ module.exports = {
   locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -64,6 +66,8 @@ module.exports = {
     'expo-sqlite',
     'expo-background-task',
     ...createWidgetPlugins(APPLICATION_ID),
+    '@bacons/apple-targets',
+    withWatchStrings,
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     [
       'expo-camera',

@@ -16,10 +16,7 @@ interface PairHistory extends CurrencyPair {
   history: DatedRate[];
 }
 
-interface WidgetSnapshotInput extends Pick<
-  WidgetSnapshot,
-  'locale' | 'update' | 'texts' | 'watchTexts'
-> {
+interface WidgetSnapshotInput extends Pick<WidgetSnapshot, 'locale' | 'update' | 'texts'> {
   rates: RatesResponse | null;
   pairs: PairHistory[];
   homeCurrency: string;
@@ -53,7 +50,7 @@ function buildPair(
 
 /** Builds the snapshot. A pair without a rate is left out. */
 export function buildWidgetSnapshot(input: WidgetSnapshotInput): WidgetSnapshot {
-  const { locale, entitlement, update, pairs, texts, watchTexts } = input;
+  const { locale, entitlement, update, pairs, texts } = input;
   const { decimalMark, groupSeparator, upperGroupSize } = getNumberFormat(locale);
   return {
     version: WIDGET_SNAPSHOT_VERSION,
@@ -64,6 +61,5 @@ export function buildWidgetSnapshot(input: WidgetSnapshotInput): WidgetSnapshot 
     ...(update && { update }),
     pairs: pairs.flatMap((pair) => buildPair(pair, input) ?? []),
     texts,
-    watchTexts,
   };
 }

@@ -98,7 +98,6 @@ export const widgetSnapshotSchema = z.object({
   update: updateSchema.optional(),
   pairs: z.array(pairSchema),
   texts: textsSchema,
-  watchTexts: z.record(z.string(), z.string()),
 });
 
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;

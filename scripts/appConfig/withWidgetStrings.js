@@ -1,6 +1,6 @@
-const { writeFileSync } = require('node:fs');
 const path = require('node:path');
 
+const { invert } = require('es-toolkit');
 const {
   AndroidConfig,
   IOSConfig,
@@ -9,26 +9,25 @@ const {
 } = require('expo/config-plugins');
 
 const getWidgetStrings = require('./getWidgetStrings');
-const mapNativeLocales = require('./mapNativeLocales');
+const writeStringCatalog = require('./writeStringCatalog');
 
 const TARGET_NAME = 'ExpoWidgetsTarget';
 const CATALOG_FILE_NAME = 'Localizable.xcstrings';
 
 /** The generated Swift code holds the English texts, which SwiftUI uses as the keys. */
-function createStringCatalog() {
-  const entries = Object.entries(getWidgetStrings('en')).map(([name, englishText]) => {
-    const localizations = mapNativeLocales((language) => ({
-      stringUnit: { state: 'translated', value: getWidgetStrings(language)[name] },
-    }));
-    return [englishText, { extractionState: 'manual', localizations }];
-  });
-  return { sourceLanguage: 'en', strings: Object.fromEntries(entries), version: '1.0' };
+function writeWidgetCatalog(catalogPath) {
+  const namesByEnglishText = invert(getWidgetStrings('en'));
+  writeStringCatalog(
+    catalogPath,
+    Object.keys(namesByEnglishText),
+    (englishText, language) => getWidgetStrings(language)[namesByEnglishText[englishText]]
+  );
 }
 
 function addIosStrings(config) {
   const { modResults: project, modRequest } = config;
   const catalogPath = path.join(modRequest.platformProjectRoot, TARGET_NAME, CATALOG_FILE_NAME);
-  writeFileSync(catalogPath, JSON.stringify(createStringCatalog(), null, 2));
+  writeWidgetCatalog(catalogPath);
 
   const targetUuid = project.findTargetKey(TARGET_NAME);
   project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);

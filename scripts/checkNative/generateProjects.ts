@@ -4,8 +4,8 @@ import path from 'node:path';
 import { runExpo } from './runExpo';
 
 /** What prebuild writes to. */
-const COPIED_PATHS = ['package.json'];
-const LINKED_PATHS = ['app.config.js', 'node_modules', 'scripts'];
+const COPIED_PATHS = ['package.json', 'targets'];
+const LINKED_PATHS = ['app.config.js', 'assets', 'node_modules', 'scripts'];
 
 /** Runs prebuild in `projectDirectory`, which leaves the working tree and its ios/ and android/ as they are. */
 export function generateProjects(projectDirectory: string): void {

@@ -4,12 +4,13 @@ import path from 'node:path';
 
 import { checkBundle } from './checkBundle';
 import { checkPermissions } from './checkPermissions';
+import { checkWatchTargets } from './checkWatchTargets';
 import { checkWidgets } from './checkWidgets';
 import { exportBundles } from './exportBundles';
 import { generateProjects } from './generateProjects';
 
 const BUNDLE_DIRECTORY = '.cache/native';
-const PROJECT_CHECKS = [checkWidgets, checkPermissions];
+const PROJECT_CHECKS = [checkWidgets, checkWatchTargets, checkPermissions];
 
 console.log('Exporting the production bundles');
 const bundles = exportBundles(BUNDLE_DIRECTORY);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PROJECT_FILES = {
+export const PROJECT_FILES = {
   xcodeProject: 'ios/Pennyglass.xcodeproj/project.pbxproj',
   infoPlist: 'ios/Pennyglass/Info.plist',
   widgetBundle: 'ios/ExpoWidgetsTarget/index.swift',

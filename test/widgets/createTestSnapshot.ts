@@ -81,7 +81,6 @@ export function createTestSnapshot({
     locale,
     update: describeUpdate(FETCHED_AT, locale),
     texts: getWidgetTexts(),
-    watchTexts: {},
     ...overrides,
   });
 }

@@ -29,6 +29,5 @@ export function createWidgetSnapshot(database: AppDatabase): WidgetSnapshot {
     locale,
     update: rates ? describeUpdate(rates.fetchedAt, locale) : undefined,
     texts: getWidgetTexts(),
-    watchTexts: {},
   });
 }

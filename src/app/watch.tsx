@@ -1,0 +1,1 @@
+export { WatchHelpView as default } from '~/view/watchHelp';

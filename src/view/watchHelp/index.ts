@@ -1,0 +1,1 @@
+export { WatchHelpView } from './ui/WatchHelpView';

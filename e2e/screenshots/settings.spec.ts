@@ -9,6 +9,7 @@ for (const [stateName, path, text, options] of [
   ['settings-language', '/language', 'More languages'],
   ['settings-about', '/about', 'Rates from'],
   ['app-unknown-route', '/unknown', 'This link leads nowhere'],
+  ['app-error', '/history', 'Something went wrong', { sqlStatements: ['DROP TABLE scanItems'] }],
 ]) {
   test(stateName, async ({ page }) => {
     await openApp(page, path, options);

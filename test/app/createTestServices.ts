@@ -15,8 +15,6 @@ import { createFakeOcrEngine } from '../createFakeOcrEngine';
 
 export interface TestServicesOptions extends SeedData {
   billing?: Partial<FakeBillingState>;
-  /** An SQLite file to open instead of an empty database. */
-  databaseFile?: Uint8Array;
 }
 
 const DEFAULT_BILLING_STATE = {
@@ -39,14 +37,10 @@ export async function initializeTestApp(entryServices) {
 }
 
 /** Builds the services of an installation that has fresh TEST_RATES and has dismissed the tips. */
-export async function createTestServices({
-  billing,
-  databaseFile,
-  ...seedData
-}: TestServicesOptions = {}) {
+export async function createTestServices({ billing, ...seedData }: TestServicesOptions = {}) {
   const { Database } = await initSqlJs();
   const services = await initializeTestApp({
-    database: drizzle(new Database(databaseFile)),
+    database: drizzle(new Database()),
     apiClient: createApiClient(API_URL),
     billing: createFakeBilling(createStore(() => ({ ...DEFAULT_BILLING_STATE, ...billing }))),
     AdSlot: PlaceholderAd,

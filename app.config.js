@@ -62,7 +62,7 @@ module.exports = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-background-task',
     ...createWidgetPlugins(APPLICATION_ID),

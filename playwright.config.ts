@@ -14,7 +14,7 @@ const databaseUrl = new URL(readDevConfig().DATABASE_URL);
 databaseUrl.pathname += '_e2e';
 
 const appServer = {
-  command: `npm run -s expo -- export dev --platform web --output-dir "${WEB_BUILD_DIRECTORY}" && sirv "${WEB_BUILD_DIRECTORY}" --single --quiet --port ${APP_PORT}`,
+  command: `npm run -s expo -- export --platform web --output-dir "${WEB_BUILD_DIRECTORY}" dev && sirv "${WEB_BUILD_DIRECTORY}" --single --quiet --port ${APP_PORT}`,
   url: `http://localhost:${APP_PORT}`,
 };
 const backendServers = [

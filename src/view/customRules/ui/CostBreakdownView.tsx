@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { getCost } from '@core/money/quote';
 import { useCustomRules } from '~/entity/customRule';
 import { costBreakdown } from '~/feature/quote';
 import { useLocale } from '~/shared/i18n';
-import { AmountText, Button, Card, ListSection, Sheet, Text } from '~/shared/ui';
+import { AmountText, Button, Card, ListSection, ReturnToConvert, Sheet, Text } from '~/shared/ui';
 
 import { CostDifference } from './CostDifference';
 import { CostLine } from './CostLine';
@@ -21,7 +21,7 @@ export function CostBreakdownView(): ReactNode {
   const locale = useLocale();
   const storedRules = useCustomRules();
   const { input } = costBreakdown.useSession();
-  if (!input?.quote.rule) return <Redirect href="/" />;
+  if (!input?.quote.rule) return <ReturnToConvert />;
 
   const { amount, quote } = input;
   const { pair, marketRate, rule } = input.quote;

@@ -42,13 +42,17 @@ export async function scanLibraryPhoto() {
   await pressButton('Read prices');
 }
 
+export async function waitForScanResult() {
+  await screen.findByText('Save to History');
+  // FlashList finishes its first layout in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
+}
+
 /** Scans a photo that the backend reads as the sample of `kind`, and waits for the result. */
 export async function renderScanResult(kind, { response, ...appOptions } = {}) {
   mockScanReplies(createScanReply(kind, response));
   const services = await renderApp('/scan', appOptions);
   await scanLibraryPhoto();
-  await screen.findByText('Save to History');
-  // FlashList finishes its first layout in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitForScanResult();
   return services;
 }

@@ -40,8 +40,14 @@ export function PhotoScanner({ modeSelector, onUseLive }: PhotoScannerProps): Re
             action={{ label: t('scan.useLive'), icon: 'scan', onPress: onUseLive }}
           />
         )}
-        <CaptureButtons hasCameraButton={!isCameraDenied} />
+        {!isCameraDenied && <CaptureButtons hasCameraButton />}
       </ScrollView>
+      {/* Pinned, because the explainer fills a small screen and would hide the library button. */}
+      {isCameraDenied && (
+        <View className="px-4 pb-4 pt-2">
+          <CaptureButtons hasCameraButton={false} />
+        </View>
+      )}
     </Screen>
   );
 }

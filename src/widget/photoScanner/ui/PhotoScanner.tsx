@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { CameraDeniedMessage, useCameraPermission } from '~/feature/cameraPermission';
 import { useIsOnline } from '~/shared/lib/useIsOnline';

@@ -14,7 +14,7 @@ test('settings-watch-preview', async ({ page }) => {
 
 test('settings-watch-pro', async ({ page }) => {
   await openApp(page, '/watch', {
-    billing: { subscription: 'yearly' },
+    devSettings: { subscription: 'yearly' },
     settings: { widgetPairs: ['USDJPY'] },
     rules: [{ from: 'USD', to: 'JPY', feePct: '2.5' }],
   });

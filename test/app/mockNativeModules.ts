@@ -32,5 +32,9 @@ jest.mock('expo-camera', () => jest.requireActual('./fakeCamera').fakeCameraModu
 jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));
 jest.mock('expo-image-picker', () => {
   const pickPhoto = async () => ({ assets: [{ uri: 'file:///cache/photo-4000x3000.jpg' }] });
-  return { launchCameraAsync: jest.fn(pickPhoto), launchImageLibraryAsync: jest.fn(pickPhoto) };
+  return {
+    launchCameraAsync: jest.fn(pickPhoto),
+    launchImageLibraryAsync: jest.fn(pickPhoto),
+    getPendingResultAsync: jest.fn(async () => null),
+  };
 });

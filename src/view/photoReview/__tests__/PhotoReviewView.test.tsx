@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { HttpResponse } from 'msw';
 
 import { fakeCamera } from '@test/app/fakeCamera';
@@ -123,6 +123,16 @@ describe('faults', () => {
     database.run(sql`PRAGMA query_only = ON`);
 
     await scanLibraryPhoto();
+
+    expect(await screen.findByText('$13.20')).toBeVisible();
+  });
+
+  it('scans a photo that was taken while Android had destroyed the app', async () => {
+    mockScanReplies(createScanReply('tag'));
+    getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/800x600.jpg' }] });
+    await renderApp('/');
+
+    await pressButton('Read prices');
 
     expect(await screen.findByText('$13.20')).toBeVisible();
   });

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { MAX_INTEGER_DIGITS } from './amountLimits';
 
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:(?:[., ']\d{3})+|(?:,\d{2})+,\d{3})$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:(?:[., '/]\d{3})+|(?:,\d{2})+,\d{3})$/;
 const DIGITS_PATTERN = /^\d*$/;
 const NON_DIGIT_PATTERN = /\D/g;
 
@@ -17,7 +17,8 @@ function findDecimalMarkIndex(text: string, preferredDecimalMarks: string): numb
   if (!GROUPED_INTEGER_PATTERN.test(text)) return markIndex;
 
   const mark = text.charAt(markIndex);
-  const earlierSeparators = text.slice(0, markIndex).replace(/\d/g, '');
+  // An apostrophe decides nothing: Latin America prints it after the millions, as in 1'250.000.
+  const earlierSeparators = text.slice(0, markIndex).replace(/[\d']/g, '');
   const isDecimalMark = earlierSeparators
     ? !earlierSeparators.includes(mark)
     : preferredDecimalMarks.includes(mark);

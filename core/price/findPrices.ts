@@ -1,6 +1,7 @@
 import { applySign } from './notation/applySign';
 import { attachScaleSuffix } from './notation/attachScaleSuffix';
 import { findNumberTokens } from './notation/findNumberTokens';
+import { hasThreeDecimals } from './notation/hasThreeDecimals';
 import { isBarePrice } from './notation/isBarePrice';
 import { maskNonPrices } from './notation/maskNonPrices';
 import { parseNumberToken } from './notation/parseNumberToken';
@@ -15,7 +16,7 @@ const PERCENT_OR_DEGREE_PATTERN = / ?[%٪°]/y;
  * Returns the prices in `line` from left to right. `currencyHint` is the source currency; it
  * decides ambiguous notations, and a printed symbol overrides it.
  */
-export function findPrices(line: string, currencyHint?: string): PrintedPrice[] {
+export function findPrices(line: string, currencyHint = ''): PrintedPrice[] {
   const text = normalizeCharacters(line);
   const tokens = findNumberTokens(text).map((token) =>
     attachScaleSuffix(text, token, currencyHint)
@@ -30,14 +31,17 @@ export function findPrices(line: string, currencyHint?: string): PrintedPrice[] 
     if (!symbol && !isBarePrice(maskedText, token, currencyHint)) return [];
 
     const currencyCodes = symbol?.currencyCodes ?? token.scaleSuffix?.currencyCodes ?? [];
-    const number = parseNumberToken(token, currencyCodes[0] ?? currencyHint);
+    const currencyCode =
+      currencyCodes.find((code) => code === currencyHint) ?? currencyCodes[0] ?? currencyHint;
+    const number = parseNumberToken(token, hasThreeDecimals(text, token.start, currencyCode));
     if (!number) return [];
-    return applySign(text, {
+    const price = {
       amount: number.value.times(token.scaleSuffix?.factor ?? 1),
       start: Math.min(token.start, symbol?.start ?? token.start),
       end: Math.max(token.end, symbol?.end ?? token.end),
       currencyCodes,
       hasFraction: number.hasFraction,
-    });
+    };
+    return applySign(text, price, currencyCode);
   });
 }

@@ -17,6 +17,8 @@ describe('parseAmountInput', () => {
       ['12.', '12'],
       ['.5', '0.5'],
       ['007', '7'],
+      ['12。5', '12.5'],
+      ['= 0.002175', '0.002175'],
       [' 12\n', '12'],
       ['−5', '-5'],
       ['999999999999999.99', '999999999999999.99'],
@@ -32,6 +34,10 @@ describe('parseAmountInput', () => {
     ['1.250', 'de-DE', '1250'],
   ])('reads the ambiguous "%s" in %s as %s', (text, locale, expected) => {
     expect(parseAmountInput(text, locale).toFixed()).toBe(expected);
+  });
+
+  it('ignores the text direction marks that a calculator app copies with its result', () => {
+    expect(parseAmountInput('\u202d1.085\u202c', 'en-US').toFixed()).toBe('1.085');
   });
 
   it.each(['', ' ', 'abc', '.', '-', '1.2.3', '1e5', '5 or 6'])('rejects "%s"', (text) => {

@@ -7,9 +7,10 @@ import { findSymbolAfter } from '../symbol/findAdjacentSymbol';
 export function attachScaleSuffix(
   text: string,
   token: NumberToken,
-  currencyHint?: string
+  currencyHint = ''
 ): NumberToken {
   for (const scaleSuffix of SCALE_SUFFIXES) {
+    if (scaleSuffix.needsHint && !scaleSuffix.currencyCodes?.includes(currencyHint)) continue;
     const match = matchAt(scaleSuffix.pattern, text, token.start);
     // With a matching hint, K is the kyat and P is the rouble.
     if (match && !findSymbolAfter(text, token.end, currencyHint)) {

@@ -1,15 +1,15 @@
-/** The common and the financial characters of each digit, indexed by its value. */
+/** The common, the financial and the Hangul characters of each digit, indexed by its value. */
 export const CJK_DIGITS = [
   '〇零',
-  '一壱壹',
-  '二弐贰貳两兩',
-  '三叁',
-  '四肆',
-  '五伍',
-  '六陆陸',
-  '七柒',
-  '八捌',
-  '九玖',
+  '一壱壹일',
+  '二弐贰貳两兩이',
+  '三叁삼',
+  '四肆사',
+  '五伍오',
+  '六陆陸육',
+  '七柒칠',
+  '八捌팔',
+  '九玖구',
 ];
 
 export const CJK_MULTIPLIERS: Record<string, number> = {

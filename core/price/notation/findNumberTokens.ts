@@ -1,5 +1,6 @@
 import { CJK_DIGIT, CJK_MULTIPLIER } from './cjkNumerals';
-import { SUPERSCRIPT_DIGITS } from './patternParts';
+import { FRACTION_NOTATIONS } from './fractionNotations';
+import { NUMBER_END, SUPERSCRIPT_DIGITS } from './patternParts';
 import type { ScaleSuffix } from './scaleSuffixes';
 import type { TextRange } from '../printedPrice';
 
@@ -15,32 +16,31 @@ export interface NumberToken extends TextRange {
   scaleSuffix?: ScaleSuffix;
 }
 
-const CJK_COEFFICIENT = `(?:\\d{1,4}(?:[.,]\\d{1,3})?|${CJK_DIGIT}{1,2})`;
-const CJK_TERM = `${CJK_COEFFICIENT}?${CJK_MULTIPLIER}(?: (?=\\d{1,4}[천백원]))?`;
-const CJK_NUMBER = `(?:${CJK_TERM}){1,8}${CJK_COEFFICIENT}?|${CJK_DIGIT}(?:,?${CJK_DIGIT}){0,8}`;
-/** Dish names contain numerals too (三文鱼, 만두), so only a currency word may follow one. */
-const CJK_NUMBER_END = '(?=[円圓圆元块塊원]|[^\\d\\u3040-\\ud7af]|$)';
+/** A Hangul digit is also a common syllable, so it counts only beside a multiplier. */
+const HAN_DIGIT = `(?:(?![가-힣])${CJK_DIGIT})`;
+const CJK_COEFFICIENT = `(?:\\d{1,4}(?:[.,]\\d{1,3})?|${HAN_DIGIT}?${CJK_DIGIT})`;
+const CJK_TERM = `${CJK_COEFFICIENT}?${CJK_MULTIPLIER}(?: (?=\\d{1,4}[천백원千百円]))?`;
+const CJK_NUMBER = `(?:${CJK_TERM}){1,8}${CJK_COEFFICIENT}?|${HAN_DIGIT}(?:[,、]?${HAN_DIGIT}){0,8}`;
+/** Dish names contain numerals too (三文鱼, 만두, 套餐一), so only a currency word may follow one. */
+const CJK_NUMBER_END = '(?=[円圓圆元块塊원]|[^\\d\\u3040-\\ud7af]|$)(?! ?[¥₩$] ?\\d)';
 /** A name that ends in a multiplier, such as 불백, is not part of the digits after it. */
 const CJK_NUMBER_START = `(?!${CJK_MULTIPLIER} ?\\d)`;
 
-const SPACE_GROUPED_NUMBER = '[1-9]\\d{0,2}(?: \\d{3}){1,5}(?:[.,]\\d+)?(?![.,]?\\d)';
+const SPACE_GROUPED_NUMBER = `[1-9]\\d{0,2}(?: \\d{3}){1,5}(?:[.,]\\d+)?${NUMBER_END}`;
+/** Used in Iran. The final zeros distinguish it from a list of prices. */
+const SLASH_GROUPED_NUMBER = `[1-9]\\d{0,2}(?:/\\d{3}){0,3}/000${NUMBER_END}`;
 /** A dot after a word or after another dot ends an abbreviation or a dot leader. */
-const FRACTION_ONLY_NUMBER = '(?<=^|[\\s$£€(-])(?<![.,] )[.,]\\d\\d?(?![.,]?\\d)';
+const FRACTION_ONLY_NUMBER = `(?<=^|[\\s$£€(-])(?<![.,] )[.,](?!000)\\d{1,3}${NUMBER_END}`;
 const SEPARATED_NUMBER = "\\d(?:[.,']?\\d)*";
-const DECIMAL_NUMBER = `${SPACE_GROUPED_NUMBER}|${FRACTION_ONLY_NUMBER}|${SEPARATED_NUMBER}`;
-
-const DASH_FRACTION = '[.,:/][-=]{1,2}(?!\\d)';
-const SUPERSCRIPT_FRACTION = `[.,€]? ?[${SUPERSCRIPT_DIGITS}]{2,3}(?![${SUPERSCRIPT_DIGITS}])`;
-const COLON_FRACTION = ':\\d\\d(?!:?\\d)';
-const SYMBOL_FRACTION = '(?<![€$£]\\d{1,6}|[.,]\\d\\d?)[€$£]\\d\\d?(?![.,]?\\d|[€$£%]|[cm]l|g)';
-const JIAO_FRACTION = '[元块]\\d[角毛]|块\\d(?!\\S)';
-const FRACTION = [
-  DASH_FRACTION,
-  SUPERSCRIPT_FRACTION,
-  COLON_FRACTION,
-  SYMBOL_FRACTION,
-  JIAO_FRACTION,
+const DECIMAL_NUMBER = [
+  SPACE_GROUPED_NUMBER,
+  SLASH_GROUPED_NUMBER,
+  FRACTION_ONLY_NUMBER,
+  SEPARATED_NUMBER,
 ].join('|');
+
+const FRACTION = Object.values(FRACTION_NOTATIONS).join('|');
+const FRACTION_MARK_PATTERN = new RegExp(`[^\\d .${SUPERSCRIPT_DIGITS}]+`);
 
 const NUMBER_PATTERN = new RegExp(
   `${CJK_NUMBER_START}(${CJK_NUMBER})${CJK_NUMBER_END}|(${DECIMAL_NUMBER})(${FRACTION})?`,
@@ -63,7 +63,7 @@ export function findNumberTokens(text: string): NumberToken[] {
       end: match.index + tokenText.length,
       isCjk: cjkDigits !== undefined,
       digits: cjkDigits ?? decimalDigits,
-      fractionMark: fraction.charAt(0),
+      fractionMark: FRACTION_MARK_PATTERN.exec(fraction)?.[0] ?? '',
       fractionDigits: fraction && getFractionDigits(fraction),
     };
   });

@@ -2,7 +2,7 @@
 export const MEASURE_UNITS = [
   ...'kg kgs mg gr gm gms gram grams gramm lb lbs oz'.split(' '),
   ...'ml cl dl cc lt ltr liter litre litres litro litros gal'.split(' '),
-  ...'mm cm km min mins kcal cal kj kwh mah gb pcs pc pk stk szt'.split(' '),
+  ...'mm cm km m² min mins kcal cal kj kwh mah gb pcs pc pk stk szt'.split(' '),
   ...'г гр кг л мл см шт ккал'.split(' '),
   'fl oz',
   // OCR reads the final l as a digit.

@@ -17,6 +17,7 @@ function expandAbbreviatedTerm(_term: string, multiplier: string, digit: string)
 /** Parses positional (七五〇) and multiplicative (1万8千, 4천5백) numbers. */
 export function parseCjkNumber(text: string): Big | null {
   const asciiText = text
+    .replace(/、/g, ',')
     .replace(DIGIT_PATTERN, (digit) =>
       String(CJK_DIGITS.findIndex((variants) => variants.includes(digit)))
     )

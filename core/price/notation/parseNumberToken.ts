@@ -1,20 +1,23 @@
 import type { NumberToken } from './findNumberTokens';
 import { parseCjkNumber } from './parseCjkNumber';
-import { CURRENCIES } from '../../currency/catalog';
 import { parseDecimal, type ParsedDecimal } from '../../money/parseDecimal';
 
-const THREE_DECIMAL_CODES = new Set(
-  CURRENCIES.filter(({ decimals }) => decimals === 3).map(({ code }) => code)
-);
+/** Without three decimals, the dot of `.450` is the end of a dot leader. */
+const LEADER_PATTERN = /^[.,](?=\d{3})/;
 
-/** Returns the value of `token`: `4.750` is 4.75 when `currencyCode` has three decimals. */
-export function parseNumberToken(token: NumberToken, currencyCode = ''): ParsedDecimal | null {
+/** Returns the value of `token`: `4.750` is 4.75 with `hasThreeDecimals`, and 4750 without. */
+export function parseNumberToken(
+  token: NumberToken,
+  hasThreeDecimals: boolean
+): ParsedDecimal | null {
   if (token.isCjk) {
     const value = parseCjkNumber(token.digits);
     return value && { value, hasFraction: false };
   }
   if (!token.fractionDigits) {
-    return parseDecimal(token.digits, THREE_DECIMAL_CODES.has(currencyCode) ? '.,' : '');
+    return hasThreeDecimals
+      ? parseDecimal(token.digits, '.,')
+      : parseDecimal(token.digits.replace(LEADER_PATTERN, ''));
   }
 
   const decimal = parseDecimal(token.digits);

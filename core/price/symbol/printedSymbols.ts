@@ -39,6 +39,7 @@ export const EXTRA_SYMBOLS: Record<string, string> = {
   KWD: 'KD K.D',
   KZT: 'тг тенге',
   LAK: 'kip ກີບ',
+  LBP: 'LL L.L',
   LKR: '₨ rupee rupees',
   LYD: 'LD',
   MAD: 'Dh Dhs dirham dirhams درهم',
@@ -48,6 +49,7 @@ export const EXTRA_SYMBOLS: Record<string, string> = {
   MVR: 'Rf MRf',
   MXN: 'M.N peso pesos',
   MYR: 'ringgit',
+  NGN: 'N naira',
   NOK: 'Nkr kroner',
   NPR: 'NRs ₨ रु rupee rupees',
   OMR: 'RO R.O',
@@ -87,7 +89,7 @@ export const MISREAD_SYMBOLS: Record<string, string> = {
 
 /** These are also ordinary words, so they count only in upper case or with a matching hint. */
 export const WORD_LIKE_SYMBOLS = new Set(
-  'all ar bam bob cop cup da din gel imp kip km le mad mop pen ro ron rub sos top try'.split(' ')
+  'all ar bam bob cop cup da din gel imp kip km le ll mad mop pen ro ron rub sos top try'.split(' ')
 );
 
 /** Any other single Latin letter is more often a size or a tax class, and needs a matching hint. */

@@ -10,7 +10,6 @@ import {
 } from './segmentationSettings';
 import { splitBlock } from './splitBlock';
 import { splitStack } from './splitStack';
-import type { OcrBlock } from '../../OcrPage';
 import { MIN_LEGIBLE_CONFIDENCE } from '../layout/layoutSettings';
 import type { MenuBlock, MenuPage } from '../MenuEntry';
 

@@ -4,4 +4,5 @@ export { MIN_FAVORITE_COUNT, useFavorites, useUpdateFavorites } from './model/us
 export { CurrencyButton } from './ui/CurrencyButton';
 export { Flag } from './ui/Flag';
 export { FLAG_IMAGES } from './ui/generated/flagImages';
+export { PairFlags } from './ui/PairFlags';
 export { PairSelector } from './ui/PairSelector';

@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   value?: string;
   icon?: IconName;
   iconTone?: Tone;
+  /** Shown before the title, instead of an icon. */
+  leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   accessory?: ReactNode;
   onPress?(): void;
@@ -23,6 +25,7 @@ export function ListRow({
   value,
   icon,
   iconTone,
+  leading,
   accessory,
   onPress,
   ...accessibilityProps
@@ -30,7 +33,7 @@ export function ListRow({
   const hasChevron = onPress !== undefined && accessory === undefined;
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5">
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text className="shrink">{title}</Text>

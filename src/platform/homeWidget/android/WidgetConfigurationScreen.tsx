@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 
-import { getCurrencyName } from '@core/currency/currencyNames';
-import { formatPairCode, formatPairTitle, type CurrencyPair } from '@core/currency/currencyPair';
+import { formatPairCode, type CurrencyPair } from '@core/currency/currencyPair';
 import { INITIAL_WIDGET_STATE } from '@core/widget/applyWidgetKey';
 import { useRateRefresh } from '~/feature/rateRefresh';
 import {
@@ -12,17 +11,10 @@ import {
   useWidgetSnapshotSync,
 } from '~/feature/widgetSnapshot';
 import { useStorageMutation, type AppServices } from '~/shared/services';
-import {
-  Icon,
-  ListRow,
-  ListSection,
-  Screen,
-  ScreenScrollView,
-  StackHeader,
-  Text,
-} from '~/shared/ui';
+import { ListSection, Screen, ScreenScrollView, StackHeader, Text } from '~/shared/ui';
 
 import { findPairIndex } from './findPairIndex';
+import { PairOption } from './PairOption';
 import { getPlacedWidget, savePlacedWidget } from './placedWidgets';
 import { renderPlacedWidget } from './renderPlacedWidget';
 
@@ -32,7 +24,7 @@ export function WidgetConfigurationScreen({
   renderWidget,
   setResult,
 }: WidgetConfigurationScreenProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   // A widget can be placed before the app's first launch.
   useRateRefresh();
   useWidgetSnapshotSync();
@@ -62,17 +54,10 @@ export function WidgetConfigurationScreen({
       <ScreenScrollView className="gap-3">
         <ListSection>
           {pairs.map((pair, index) => (
-            <ListRow
+            <PairOption
               key={formatPairCode(pair)}
-              role="radio"
-              aria-checked={index === selectedIndex}
-              title={formatPairTitle(pair)}
-              subtitle={`${getCurrencyName(pair.from, i18n.language)} → ${getCurrencyName(pair.to, i18n.language)}`}
-              accessory={
-                index === selectedIndex && (
-                  <Icon name="checkmark-circle" size={24} color="primary" />
-                )
-              }
+              pair={pair}
+              isSelected={index === selectedIndex}
               onPress={() => selectPair(pair)}
             />
           ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { formatPairTitle, parsePairCode } from '@core/currency/currencyPair';
-import { Flag } from '~/entity/currency';
+import { PairFlags } from '~/entity/currency';
 import { AmountText, Card, DragHandle, IconButton, NumberBadge } from '~/shared/ui';
 
 import type { PairList } from '../../model/usePairList';
@@ -19,14 +19,7 @@ export function PairRow({ pairCode, list }: { pairCode: string; list: PairList }
     <Card className="flex-row items-center py-2 pl-9 pr-1">
       <NumberBadge number={list.pairCodes.indexOf(pairCode) + 1} />
       <View className="flex-1 flex-row items-center gap-2.5 pl-3">
-        {showsFlags && (
-          <View className="flex-row">
-            <Flag code={pair.from} size={28} />
-            <View className="-ml-2">
-              <Flag code={pair.to} size={28} />
-            </View>
-          </View>
-        )}
+        {showsFlags && <PairFlags pair={pair} />}
         <AmountText align="left">{title}</AmountText>
       </View>
       <IconButton

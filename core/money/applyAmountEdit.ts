@@ -6,24 +6,20 @@ import { normalizeCharacters } from '../text/normalizeCharacters';
 
 const MAX_FRACTION_DIGITS = 12;
 
-/** Counts the characters of `editedText` outside the prefix and suffix that it shares with `previousText`. */
-function countInsertedCharacters(previousText: string, editedText: string): number {
-  const maxSharedLength = Math.min(previousText.length, editedText.length);
-  let prefixLength = 0;
-  while (
-    prefixLength < maxSharedLength &&
-    previousText[prefixLength] === editedText[prefixLength]
-  ) {
-    prefixLength++;
-  }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < maxSharedLength &&
-    previousText.at(-1 - suffixLength) === editedText.at(-1 - suffixLength)
-  ) {
-    suffixLength++;
-  }
-  return editedText.length - prefixLength - suffixLength;
+/** Digits with at most the decimal mark of `locale` mean the same whether typed or pasted. */
+function isFieldText(text: string, locale: string): boolean {
+  return /^\d*$/.test(text.replace(getNumberFormat(locale).decimalMark, ''));
+}
+
+/** A keystroke replaces the whole text by one character, or inserts one character. */
+function isKeystroke(previousText: string, editedText: string): boolean {
+  if (editedText.length !== previousText.length + 1) return editedText.length === 1;
+
+  const previous = previousText.replaceAll(',', '.');
+  const edited = editedText.replaceAll(',', '.');
+  return [...edited].some(
+    (_character, index) => edited.slice(0, index) + edited.slice(index + 1) === previous
+  );
 }
 
 function applyKeystroke(previousText: string, editedText: string, locale: string): string | null {
@@ -34,8 +30,9 @@ function applyKeystroke(previousText: string, editedText: string, locale: string
   const [integerDigits = '', fractionDigits, ...surplusParts] = text.split(/[.,]/);
   if (integerDigits.length > MAX_INTEGER_DIGITS) return null;
   if (fractionDigits === undefined) return integerDigits;
-  if (surplusParts.length > 0 || fractionDigits.length > MAX_FRACTION_DIGITS) return previousText;
-  return integerDigits + getNumberFormat(locale).decimalMark + fractionDigits;
+  if (surplusParts.length > 0) return previousText;
+  const { decimalMark } = getNumberFormat(locale);
+  return integerDigits + decimalMark + fractionDigits.slice(0, MAX_FRACTION_DIGITS);
 }
 
 /**
@@ -47,7 +44,7 @@ export function applyAmountEdit(
   editedText: string,
   locale: string
 ): string | null {
-  if (countInsertedCharacters(previousText, editedText) <= 1) {
+  if (isFieldText(editedText, locale) || isKeystroke(previousText, editedText)) {
     return applyKeystroke(previousText, editedText, locale);
   }
   const pastedAmount = parseAmountInput(editedText, locale);

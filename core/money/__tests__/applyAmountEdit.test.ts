@@ -22,9 +22,35 @@ it('converts typed Arabic-Indic digits', () => {
 it.each([
   ['€ 4.321,09', 'en-US', '4321.09'],
   ['1,250', 'en-US', '1250'],
-  ['1,250', 'de-DE', '1,25'],
+  ['1,250', 'de-DE', '1,250'],
 ])('reads the pasted text "%s" in %s as %s', (pastedText, locale, expected) => {
   expect(applyAmountEdit('100', pastedText, locale)).toBe(expected);
+});
+
+it.each([
+  ['2,000', '25000', 'en-US'],
+  ['2.000', '25000', 'de-DE'],
+])(
+  'reads "%s" pasted over the similar text "%s" in %s as 2000',
+  (pastedText, previousText, locale) => {
+    expect(applyAmountEdit(previousText, pastedText, locale)).toBe('2000');
+  }
+);
+
+it('keeps a trailing zero when two keystrokes arrive as one edit', () => {
+  expect(applyAmountEdit('1', '1.0', 'en-US')).toBe('1.0');
+});
+
+it('accepts a digit that is typed before the field shows the converted decimal mark', () => {
+  expect(applyAmountEdit('1,08', '1.085', 'de-DE')).toBe('1,085');
+});
+
+it('starts a fraction when a separator key replaces the selected text', () => {
+  expect(applyAmountEdit('100', ',', 'en-US')).toBe('.');
+});
+
+it('keeps twelve decimals of a longer fraction', () => {
+  expect(applyAmountEdit('', '0.0066093853271646', 'en-US')).toBe('0.006609385327');
 });
 
 it('allows an empty field', () => {

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { SeedData } from './applySeedData';
 import type { FakeScenario } from './backend/fakeScenarios';
@@ -27,5 +27,9 @@ const DEFAULT_DEV_SETTINGS: DevSettings = {
 
 /** In a browser the values persist in localStorage, where end-to-end tests also seed them. */
 export const useDevSettings = create(
-  persist(() => DEFAULT_DEV_SETTINGS, { name: DEV_SETTINGS_STORAGE_KEY })
+  persist(() => DEFAULT_DEV_SETTINGS, {
+    name: DEV_SETTINGS_STORAGE_KEY,
+    // On a phone this getter throws, which tells zustand to keep the values in memory only.
+    storage: createJSONStorage(() => localStorage),
+  })
 );

@@ -19,10 +19,12 @@ export function getCustomRules(database: AppDatabase): CustomRule[] {
 /** Inserts a rule, or updates the one with `input.id`. An active rule deactivates the others of its pair. */
 export function saveCustomRule(
   { database, queryClient }: StorageServices,
-  input: CustomRuleInput & { id?: string }
+  input: CustomRuleInput & Partial<CustomRule>
 ): void {
   const storedRule = getCustomRules(database).find(({ id }) => id === input.id);
-  const activatedAt = input.isActive ? (storedRule?.activatedAt ?? new Date()) : null;
+  const activatedAt = input.isActive
+    ? (input.activatedAt ?? storedRule?.activatedAt ?? new Date())
+    : null;
   const rule = { ...input, id: input.id ?? createId(), activatedAt };
 
   database.transaction((transaction) => {

@@ -20,14 +20,21 @@ interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
-function ToastCard({ message, isError, action }: ToastContent): ReactNode {
+interface ToastCardProps extends ToastContent {
+  /** A dismissed toast stays mounted outside the screen. */
+  isVisible: boolean;
+}
+
+function ToastCard({ message, isError, action, isVisible }: ToastCardProps): ReactNode {
   function handleActionPress(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
   return (
-    <View className="mx-4 flex-row items-center gap-2.5 self-stretch rounded-button bg-foreground px-4">
+    <View
+      aria-hidden={!isVisible}
+      className="mx-4 flex-row items-center gap-2.5 self-stretch rounded-button bg-foreground px-4">
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="background" />
       <Text variant="label" color="background" className="flex-1 py-4">
         {message}
@@ -43,7 +50,9 @@ function ToastCard({ message, isError, action }: ToastContent): ReactNode {
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...props} /> };
+const TOAST_CONFIG: ToastConfig = {
+  card: ({ props, isVisible }) => <ToastCard {...props} isVisible={isVisible} />,
+};
 
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -54,6 +63,10 @@ export function showToast(content: ToastContent): void {
     position: content.isError ? 'top' : 'bottom',
     visibilityTime: content.action ? ACTION_TOAST_DURATION_MS : DURATION_MS,
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 export function ToastHost(): ReactNode {

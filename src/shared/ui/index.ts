@@ -35,6 +35,6 @@ export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { Text } from './Text';
 export { TextInput } from './TextInput';
-export { ACTION_TOAST_DURATION_MS, showToast, ToastHost } from './ToastHost';
+export { ACTION_TOAST_DURATION_MS, hideToast, showToast, ToastHost } from './ToastHost';
 export type { Tone } from './tones';
 export { useFittedText, type Size } from './useFittedText';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@test/app/interactions';
+import { fillField, pressButton, pressControl } from '@test/app/interactions';
 import { relaunchApp, renderApp } from '@test/app/renderApp';
 import { getCustomRules } from '~/entity/customRule';
 
@@ -98,6 +98,28 @@ it('restores the typed values of a dismissed sheet', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByDisplayValue('2.5')).toBeVisible();
+});
+
+it('withdraws the Undo of a dismissed sheet when another rule opens', async () => {
+  await renderApp('/rules', { rules: [euroRule, { from: 'JPY', to: 'USD', name: 'Cash' }] });
+  await pressButton('Edit Visa');
+  await fillField('Fee', '2.5');
+  await pressButton('Close');
+
+  await pressButton('Edit Cash');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+it('keeps the fixed rate when the picker returns the current currency', async () => {
+  await renderEditor();
+  await fillField('Fixed rate (optional)', '148');
+
+  await pressButton('Convert from: JPY');
+  await fillField('Currency, code or country', 'JPY');
+  await pressControl('radio', /Japanese Yen/);
+
+  expect(await screen.findByLabelText('Fixed rate (optional)')).toHaveDisplayValue('148');
 });
 
 it("saves a free user's second rule after a purchase", async () => {

@@ -5,7 +5,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { createStore } from 'zustand';
 
 import type { CustomRuleInput } from '@core/money/customRule';
-import { showToast } from '~/shared/ui';
+import { hideToast, showToast } from '~/shared/ui';
 
 import type { RuleFormValues } from './ruleForm';
 
@@ -39,6 +39,8 @@ export function useDraftRecovery(
   });
 
   useEffect(() => {
+    // The Undo of an earlier form would put its draft into this one or the next.
+    hideToast();
     const { draft } = reopenedDraftStore.getState();
     if (draft) reset(draft, { keepDefaultValues: true });
     reopenedDraftStore.setState({ draft: undefined });

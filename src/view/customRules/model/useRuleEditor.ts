@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { CurrencyPair } from '@core/currency/currencyPair';
+import { isSamePair, type CurrencyPair } from '@core/currency/currencyPair';
 import { assessFixedRate, type FixedRateAssessment } from '@core/money/assessFixedRate';
 import { getRuleParameters, type CustomRule, type CustomRuleInput } from '@core/money/customRule';
 import { useLocale } from '~/shared/i18n';
@@ -61,6 +61,7 @@ export function useRuleEditor(
   const fixedRate = rule && getRuleParameters(rule).fixedRate;
 
   function changePair(pair: CurrencyPair): void {
+    if (isSamePair(pair, values)) return;
     // A fixed rate belongs to its pair, and a flat fee to its source currency.
     const flatFee = pair.from === values.from ? values.flatFee : '';
     const { isFixedRateInverted } = createBlankRule(pair);

@@ -4,6 +4,12 @@ import { View } from 'react-native';
 import { Text, type TextProps } from './Text';
 import { useFittedText } from './useFittedText';
 
+/**
+ * Pixel rounding can leave a box a fraction shorter than its line, and `adjustsFontSizeToFit` then
+ * shrinks the text to its minimum size.
+ */
+const HEIGHT_TOLERANCE = 1;
+
 interface AmountTextProps extends Pick<TextProps, 'variant' | 'color'> {
   align?: 'left' | 'center' | 'right';
   children: string;
@@ -16,7 +22,7 @@ export function AmountText({
   align = 'right',
   children,
 }: AmountTextProps): ReactNode {
-  const { naturalWidth, fontSize, onLayout } = useFittedText(children, variant);
+  const { naturalWidth, lineHeight, fontSize, onLayout } = useFittedText(children, variant);
   return (
     <View className="max-w-full shrink" style={{ width: naturalWidth }} onLayout={onLayout}>
       <Text
@@ -24,7 +30,13 @@ export function AmountText({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize, textAlign: align, fontVariant: ['tabular-nums'] }}>
+        style={{
+          fontSize,
+          textAlign: align,
+          fontVariant: ['tabular-nums'],
+          minHeight: lineHeight + HEIGHT_TOLERANCE,
+          marginBottom: -HEIGHT_TOLERANCE,
+        }}>
         {children}
       </Text>
     </View>

@@ -19,6 +19,7 @@ export interface Size {
 interface FittedText {
   /** The width that the text needs at its full size. */
   naturalWidth: number;
+  lineHeight: number;
   fontSize: number;
   /** Attach to the container whose width limits the text. */
   onLayout(event: LayoutChangeEvent): void;
@@ -42,7 +43,8 @@ export function measureText(text: string, variant: TextVariant, fontScale: numbe
 /** Shrinks one line of figures to its container. TextInput has no `adjustsFontSizeToFit`. */
 export function useFittedText(text: string, variant: TextVariant): FittedText {
   const { fontSize } = TYPOGRAPHY[variant];
-  const naturalWidth = measureText(text, variant, useWindowDimensions().fontScale).width;
+  const { fontScale } = useWindowDimensions();
+  const { width: naturalWidth, height: lineHeight } = measureText(text, variant, fontScale);
   const [widthLimit, setWidthLimit] = useState(Infinity);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -52,6 +54,7 @@ export function useFittedText(text: string, variant: TextVariant): FittedText {
 
   return {
     naturalWidth,
+    lineHeight,
     fontSize: fontSize * Math.min(1, widthLimit / naturalWidth),
     onLayout: handleLayout,
   };

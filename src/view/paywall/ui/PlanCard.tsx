@@ -51,7 +51,7 @@ export function PlanCard({ plan, savingPercent, isSelected, onSelect }: PlanCard
         {note}
       </Text>
       {savingPercent && (
-        <View className="absolute bottom-full left-3 -mb-2.5 flex-row">
+        <View className="absolute -top-[34px] left-3 h-11 flex-row items-end">
           <Badge
             tone="highlight"
             label={t('paywall.saving', { percent: formatPercent(savingPercent, locale) })}

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 export interface NumberFormat {
   decimalMark: '.' | ',';
   groupSeparator: string;
@@ -5,8 +7,6 @@ export interface NumberFormat {
   upperGroupSize: 2 | 3;
   isSymbolAfterNumber: boolean;
 }
-
-const numberFormatsByLocale = new Map<string, NumberFormat>();
 
 // Hermes on iOS returns only formatted strings, so the conventions are read from samples.
 function readNumberFormat(locale: string): NumberFormat {
@@ -22,8 +22,4 @@ function readNumberFormat(locale: string): NumberFormat {
   };
 }
 
-export function getNumberFormat(locale: string): NumberFormat {
-  const numberFormat = numberFormatsByLocale.get(locale) ?? readNumberFormat(locale);
-  numberFormatsByLocale.set(locale, numberFormat);
-  return numberFormat;
-}
+export const getNumberFormat: (locale: string) => NumberFormat = memoize(readNumberFormat);

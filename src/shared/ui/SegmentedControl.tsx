@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
@@ -32,9 +33,10 @@ export function SegmentedControl<Value extends string>({
   const [widthsByValue, setWidthsByValue] = useState<Record<string, number>>({});
   const selectedIndex = options.findIndex((option) => option.value === value);
   const thumbWidth = widthsByValue[value];
-  const thumbX = options
-    .slice(0, selectedIndex)
-    .reduce((sum, option) => sum + (widthsByValue[option.value] ?? 0), 0);
+  const thumbX = sumBy(
+    options.slice(0, selectedIndex),
+    (option) => widthsByValue[option.value] ?? 0
+  );
 
   return (
     <View className="overflow-hidden rounded-full bg-surface-subtle">

@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import type { Feature } from '@core/featureLimits';
 import { useServices } from '~/shared/services';
 
@@ -17,7 +19,7 @@ export function useRequestAccess(): (feature: Feature) => Promise<boolean> {
     await paywall.openModal(feature);
     if (!hasAccess(database, feature)) return false;
 
-    await new Promise((resolve) => setTimeout(resolve, MODAL_DISMISSAL_MS));
+    await delay(MODAL_DISMISSAL_MS);
     return true;
   };
 }

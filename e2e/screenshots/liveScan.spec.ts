@@ -41,7 +41,7 @@ test('another currency during the last session', async ({ page }) => {
 
 test('thousands, frozen while offline', async ({ page, context }) => {
   await mockRecognizedText(page, '45');
-  await openLive(page, { livePair: 'VNDUSD', devSettings: { subscription: 'yearly' } });
+  await openLive(page, { livePair: 'VNDUSD', rules: [{ ...CARD_RULE, from: 'VND' }] });
   await page.getByRole('switch', { name: 'Prices are in thousands' }).click();
   await page.getByText('₫45,000').click();
   await context.setOffline(true);
@@ -51,7 +51,7 @@ test('thousands, frozen while offline', async ({ page, context }) => {
 
 test('merged cents', async ({ page }) => {
   await mockRecognizedText(page, '399');
-  await openLive(page, { livePair: 'EURUSD' });
+  await openLive(page, { livePair: 'EURUSD', devSettings: { subscription: 'yearly' } });
   await page.getByRole('switch', { name: 'Last two digits are decimals' }).click();
   await captureState(page, 'live-merged-cents');
 });

@@ -47,8 +47,10 @@ export function useLiveScan({ camera, ...options }: LiveScanOptions): LiveScanSt
     };
 
   function getHint(): LiveScanState['hint'] {
-    if (isFrozen) return quote?.rule ? 'breakdown' : null;
-    return liveScan ? 'found' : 'searching';
+    if (!isFrozen) return liveScan ? 'found' : 'searching';
+    // Above the frozen actions, a small screen fits either a suggestion or a hint.
+    const hasSuggestion = printedCode !== null || scale !== null;
+    return quote?.rule && !hasSuggestion ? 'breakdown' : null;
   }
 
   function pressChip(): void {

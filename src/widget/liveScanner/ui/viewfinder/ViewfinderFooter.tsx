@@ -5,17 +5,15 @@ import { View } from 'react-native';
 import { formatPairTitle } from '@core/currency/currencyPair';
 import { PairSelector } from '~/entity/currency';
 import { useQuote } from '~/feature/quote';
-import { CachedRatesBanner, useRateRefresh } from '~/feature/rateRefresh';
 import { Banner } from '~/shared/ui';
 
 import { useLivePair } from '../../model/useLivePair';
 
-/** Shows the state of the pair's rate, then `children`, then the pair. */
+/** Shows `children` above the pair, and says when the pair has no rate. */
 export function ViewfinderFooter({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { pair, selectPair } = useLivePair();
   const quote = useQuote(pair);
-  const { status } = useRateRefresh();
   return (
     <View className="gap-2">
       {!quote && (
@@ -24,7 +22,6 @@ export function ViewfinderFooter({ children }: { children: ReactNode }): ReactNo
           message={t('live.noRate', { pair: formatPairTitle(pair) })}
         />
       )}
-      {quote && status === 'cached' && <CachedRatesBanner fetchedAt={quote.fetchedAt} />}
       {children}
       <View className="items-center pt-1">
         <PairSelector pair={pair} onChange={selectPair} />

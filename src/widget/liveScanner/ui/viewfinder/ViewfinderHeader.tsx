@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CachedRatesBadge } from './CachedRatesBadge';
 import { SessionBadge } from './SessionBadge';
 
 interface ViewfinderHeaderProps {
@@ -16,8 +17,9 @@ export function ViewfinderHeader({ modeSelector, children }: ViewfinderHeaderPro
     <View className="flex-row gap-2 pt-2" style={{ marginTop: insets.top }}>
       <View className="flex-1 gap-2">
         {modeSelector}
-        <View className="min-h-11 items-center justify-center">
+        <View className="min-h-11 items-center justify-center gap-1">
           <SessionBadge />
+          <CachedRatesBadge />
         </View>
       </View>
       <View className="gap-2">{children}</View>

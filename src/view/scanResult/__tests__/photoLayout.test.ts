@@ -20,6 +20,10 @@ describe('layOutChips', () => {
     expect(getChipPositions({ width: 120 })).toEqual([[220, 95]]);
   });
 
+  it("puts a chip before a wide price at the photo's right edge", () => {
+    expect(getChipPositions({ x: 170, width: 120 })).toEqual([[120, 95]]);
+  });
+
   it('does not put a chip on the price in the next column', () => {
     expect(getChipPositions({ x: 0, width: 70 }, { x: 90, width: 70 })).toEqual([
       [10, 95],

@@ -18,14 +18,18 @@ interface Chip {
   size: Size;
 }
 
-/** A chip would hide only some digits of a wider price, so it goes beside one where no other price is. */
-function getPreferredFrame(chip: Chip, allChips: Chip[]): BoundingBox {
+/** A chip would hide only some digits of a wider price, so it goes to a free side of one. */
+function getPreferredFrame(chip: Chip, allChips: Chip[], bounds: BoundingBox): BoundingBox {
   const { priceBox, size } = chip;
-  const besideFrame = { ...size, x: getRight(priceBox), y: getCenterY(priceBox) - size.height / 2 };
-  const goesBeside =
-    priceBox.width > size.width &&
-    allChips.every((other) => other === chip || getBoxDistance(besideFrame, other.priceBox) > 0);
-  return goesBeside ? besideFrame : { ...besideFrame, x: getCenterX(priceBox) - size.width / 2 };
+  const y = getCenterY(priceBox) - size.height / 2;
+  const centeredFrame = { ...size, x: getCenterX(priceBox) - size.width / 2, y };
+  if (priceBox.width <= size.width) return centeredFrame;
+
+  const isFree = (frame: BoundingBox): boolean =>
+    containsCenter(bounds, frame) &&
+    allChips.every((other) => other === chip || getBoxDistance(frame, other.priceBox) > 0);
+  const sideFrames = [getRight(priceBox), priceBox.x - size.width].map((x) => ({ ...size, x, y }));
+  return sideFrames.find(isFree) ?? centeredFrame;
 }
 
 function clampFrame({ x, y, width, height }: BoundingBox, bounds: BoundingBox): BoundingBox {
@@ -44,7 +48,7 @@ export function layOutChips<Value extends Chip>(
 ): (Value & { frame: BoundingBox })[] {
   const positionedChips: (Value & { frame: BoundingBox })[] = [];
   for (const chip of chips.filter(({ priceBox }) => containsCenter(bounds, priceBox))) {
-    const frame = clampFrame(getPreferredFrame(chip, chips), bounds);
+    const frame = clampFrame(getPreferredFrame(chip, chips, bounds), bounds);
     const isClear = positionedChips.every((other) => getBoxDistance(frame, other.frame) > 0);
     if (isClear) positionedChips.push({ ...chip, frame });
   }

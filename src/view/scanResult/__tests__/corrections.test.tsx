@@ -106,6 +106,26 @@ describe('source currency', () => {
     expect(await screen.findByText('$61.88')).toBeVisible();
   });
 
+  it('can be any other currency, through the picker', async () => {
+    await renderScanResult('tag', { response: { sourceCurrency: null } });
+
+    await pressButton('Another currency');
+    await fillField('Currency, code or country', 'baht');
+    await pressControl('radio', /THB/);
+
+    expect(await screen.findByText('$61.88')).toBeVisible();
+  });
+
+  it('is asked for on the order screen too while it is unknown', async () => {
+    await renderScanResult('menu', { response: { sourceCurrency: null } });
+    await pressButton('Add one Green tea');
+
+    await pressButton(/Show order/);
+
+    await screen.findByText('Your order');
+    expect(screen.getByText('Which currency is this?')).toBeVisible();
+  });
+
   it('becomes the hint for the next scan once it is chosen', async () => {
     const { database } = await renderScanResult('tag', { response: { sourceCurrency: null } });
 

@@ -17,6 +17,7 @@ import { OrderedDish } from './OrderedDish';
 import { OrderSummary } from './OrderSummary';
 import { getOrderPhrase } from '../../model/order/getOrderPhrase';
 import { useOpenScan } from '../../model/ScanContext';
+import { CurrencyPrompt } from '../header/CurrencyPrompt';
 
 /** The screen that the user shows to the staff. */
 export function OrderScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function OrderScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('result.order.title')} exitType="close" />
       <ScreenScrollView>
+        {scan.isCurrencyUnknown && <CurrencyPrompt />}
         {orderTotal ? (
           <View className="gap-0.5 px-1 pb-4 pt-3">
             <Text role="heading" variant="title" accessibilityLanguage={phrase.language}>

@@ -82,10 +82,21 @@ describe('order', () => {
     expect(getButtonTexts(/Show order/)).toEqual(['Show order (3)', '$15.07', '¥2,260']);
   });
 
-  it('lowers a quantity', async () => {
+  it('lowers a quantity on the order screen', async () => {
+    await pressButton(/Show order/);
     await pressButton('Remove one Soy sauce ramen');
+    await pressButton('Close');
 
     expect(getButtonTexts(/Show order/)).toEqual(['Show order (2)', '$8.53', '¥1,280']);
+  });
+
+  it('continues from the saved quantities', async () => {
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    await pressButton('Add one Green tea');
+
+    expect(getButtonTexts(/Show order/)).toEqual(['Show order (4)', '$17.07', '¥2,560']);
   });
 
   it("presents the original names and quantities under a phrase in the menu's language", async () => {

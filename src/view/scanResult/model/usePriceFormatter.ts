@@ -3,7 +3,7 @@ import type Big from 'big.js';
 import { formatAmount } from '@core/money/formatAmount';
 import { useLocale } from '~/shared/i18n';
 
-import { useOpenScan } from './ScanContext';
+import { useLineContext } from './LineContext';
 
 interface PriceTexts {
   /** The converted price, or the printed one when there is nothing to convert it to. */
@@ -14,8 +14,8 @@ interface PriceTexts {
 
 export function usePriceFormatter(): (amount: Big) => PriceTexts {
   const locale = useLocale();
-  const { scan, quote } = useOpenScan();
-  const { from, to } = scan.pair;
+  const { pair, quote } = useLineContext();
+  const { from, to } = pair;
 
   return function formatPrices(amount) {
     const originalPrice = formatAmount(amount, from, locale);

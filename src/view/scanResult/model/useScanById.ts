@@ -10,23 +10,19 @@ import type { OpenScan } from './ScanContext';
 export function useScanById(scanId: string): OpenScan | null {
   const draft = useScanDraft(scanId);
   const record = useSavedScan(scanId);
-  const getCurrentQuote = useQuoteLookup();
+  const scan = draft ?? record?.scan;
+  const pair = scan?.pair;
+  const getQuote = useQuoteLookup();
+  const currentQuote = useMemo(() => (pair ? getQuote(pair) : null), [getQuote, pair]);
+  if (!scan) return null;
 
-  return useMemo(() => {
-    const scan = draft ?? record?.scan;
-    if (!scan) return null;
-
-    const savedQuote = record?.quote;
-    const quote =
-      savedQuote && isSamePair(savedQuote.pair, scan.pair)
-        ? savedQuote
-        : getCurrentQuote(scan.pair);
-    return {
-      scan,
-      quote,
-      hasRecord: record !== null,
-      hasUnsavedChanges: draft !== undefined,
-      isSaved: draft === undefined && quote === savedQuote,
-    };
-  }, [draft, record, getCurrentQuote]);
+  const savedQuote = record?.quote;
+  const quote = savedQuote && isSamePair(savedQuote.pair, scan.pair) ? savedQuote : currentQuote;
+  return {
+    scan,
+    quote,
+    hasRecord: record !== null,
+    hasUnsavedChanges: draft !== undefined,
+    isSaved: draft === undefined && quote === savedQuote,
+  };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { useOpenScan } from '../model/ScanContext';
+import { useLineContext } from '../model/LineContext';
 import { openLineEditor } from '../model/scanRoutes';
 
 interface EditableLineProps {
@@ -14,13 +14,13 @@ interface EditableLineProps {
 /** Opens the line editor for an item or a total. */
 export function EditableLine({ lineId, className, children }: EditableLineProps): ReactNode {
   const { t } = useTranslation();
-  const { scan } = useOpenScan();
+  const { id } = useLineContext();
   return (
     <Pressable
       role="button"
       accessibilityHint={t('result.editHint')}
       className={`active:opacity-60 ${className}`}
-      onPress={() => openLineEditor(scan.id, lineId)}>
+      onPress={() => openLineEditor(id, lineId)}>
       {children}
     </Pressable>
   );

@@ -6,7 +6,7 @@ import type { TextVariant } from '~/shared/theme';
 import { Text } from '~/shared/ui';
 
 import { LabelCrop } from './photo/LabelCrop';
-import { useOpenScan } from '../model/ScanContext';
+import { useLineContext } from '../model/LineContext';
 
 const CROP_LIMITS = { maxThickness: 32, maxLength: 150 };
 
@@ -18,7 +18,7 @@ interface ItemLabelProps {
 /** Shows the printed name. One that could not be read is cropped from the photo where possible. */
 export function ItemLabel({ item, variant }: ItemLabelProps): ReactNode {
   const { t } = useTranslation();
-  const { kind, photo } = useOpenScan().scan;
+  const { kind, photo } = useLineContext();
   if (item.label) return <Text variant={variant}>{item.label}</Text>;
   if (photo && item.labelBoundingBox) {
     return <LabelCrop photo={photo} box={item.labelBoundingBox} limits={CROP_LIMITS} />;

@@ -4,30 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '~/shared/theme';
-import { Button, GroupedRow } from '~/shared/ui';
+import { Button } from '~/shared/ui';
 
 import { ConversionHeader } from './header/ConversionHeader';
-import { DishRow } from './menu/DishRow';
+import { ItemRow } from './ItemRow';
 import { ThousandsOffer } from './menu/ThousandsOffer';
 import { TranslationToggle } from './menu/TranslationToggle';
 import { PhotoPreview } from './photo/PhotoPreview';
-import { ReceiptItemRow } from './receipt/ReceiptItemRow';
 import { ReceiptSummary } from './receipt/ReceiptSummary';
 import { ReceiptTotals } from './receipt/ReceiptTotals';
-import { TagPriceRow } from './tag/TagPriceRow';
 import { TagSummary } from './tag/TagSummary';
 import { getItemRows } from '../model/getItemRows';
 import { useOpenScan } from '../model/ScanContext';
 import { openLineEditor } from '../model/scanRoutes';
-
-const ROW_COMPONENTS = { tag: TagPriceRow, receipt: ReceiptItemRow, menu: DishRow };
 
 export function ItemList(): ReactNode {
   const { t } = useTranslation();
   const { scan } = useOpenScan();
   const [isTranslated, setIsTranslated] = useState(true);
   const { kind } = scan;
-  const ItemRow = ROW_COMPONENTS[kind];
 
   const header = (
     <View className="gap-2">
@@ -54,11 +49,7 @@ export function ItemList(): ReactNode {
     <FlashList
       data={getItemRows(scan, isTranslated, t)}
       keyExtractor={({ value }) => value.id}
-      renderItem={({ item: row }) => (
-        <GroupedRow {...row}>
-          <ItemRow item={row.value} isTranslated={isTranslated} />
-        </GroupedRow>
-      )}
+      renderItem={({ item: row }) => <ItemRow {...row} isTranslated={isTranslated} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       // Otherwise a notice that appears in the header scrolls the header out of view.

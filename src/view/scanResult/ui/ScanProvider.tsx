@@ -1,29 +1,23 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ReactNode } from 'react';
 
-import { Screen, ScreenScrollView, StackHeader, StateMessage } from '~/shared/ui';
+import { ScanContext, type OpenScan } from '../model/ScanContext';
+import { LineContext } from '../model/LineContext';
 
-import { ScanContext } from '../model/ScanContext';
-import { useScanById } from '../model/useScanById';
+interface ScanProviderProps {
+  openScan: OpenScan;
+  children: ReactNode;
+}
 
-/** Provides the scan that the route's `id` parameter names. */
-export function ScanProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const openScan = useScanById(String(useLocalSearchParams().id));
-  if (openScan) return <ScanContext value={openScan}>{children}</ScanContext>;
-
+export function ScanProvider({ openScan, children }: ScanProviderProps): ReactNode {
+  const { scan, quote } = openScan;
+  const { id, kind, pair, photo } = scan;
+  const scanInfo = useMemo(
+    () => ({ id, kind, pair, photo, quote }),
+    [id, kind, pair, photo, quote]
+  );
   return (
-    <Screen>
-      <StackHeader title={null} />
-      <ScreenScrollView>
-        <StateMessage
-          icon="scan-outline"
-          title={t('result.notFoundTitle')}
-          message={t('result.notFoundMessage')}
-          action={{ label: t('result.newScan'), onPress: () => router.dismissTo('/scan') }}
-        />
-      </ScreenScrollView>
-    </Screen>
+    <ScanContext value={openScan}>
+      <LineContext value={scanInfo}>{children}</LineContext>
+    </ScanContext>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { setScanDraft, type ScanItem } from '~/entity/scan';
+import { editScan, type ScanItem } from '~/entity/scan';
 import { playHaptic } from '~/shared/lib/playHaptic';
+import { useServices } from '~/shared/services';
 
-import { useOpenScan } from '../ScanContext';
+import { useLineContext } from '../LineContext';
 import { addToOrder } from '../scanEdits';
 
 interface OrderAction {
@@ -14,12 +15,13 @@ interface OrderAction {
 
 export function useOrderActions(item: ScanItem): Record<'increment' | 'decrement', OrderAction> {
   const { t } = useTranslation();
-  const { scan } = useOpenScan();
+  const services = useServices();
+  const { id } = useLineContext();
   const name = item.translatedLabel || item.label || t('result.unnamed.menu');
 
   function changeQuantity(quantityChange: number): void {
     playHaptic();
-    setScanDraft(addToOrder(scan, item, quantityChange));
+    editScan(services, id, (scan) => addToOrder(scan, item, quantityChange));
   }
 
   return {

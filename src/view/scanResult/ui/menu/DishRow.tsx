@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ScanItem } from '~/entity/scan';
 import { Badge, Text } from '~/shared/ui';
 
-import { OrderControl } from './OrderControl';
+import { AddToOrderButton } from './AddToOrderButton';
 import { getDistinctTranslation } from '../../model/getDistinctTranslation';
 import { EditableLine } from '../EditableLine';
 import { ItemLabel } from '../ItemLabel';
@@ -21,7 +21,7 @@ export function DishRow({ item, isTranslated }: DishRowProps): ReactNode {
   const { label, translatedLabel, description, isPartialTranslation } = item;
   const translation = isTranslated ? getDistinctTranslation(label, translatedLabel) : null;
   return (
-    <View className="flex-row gap-1.5 pr-2.5">
+    <View className="flex-row">
       <EditableLine lineId={item.id} className="flex-1 py-3 pl-4">
         <View className="flex-row items-start gap-2">
           <View className="min-h-10 flex-1 justify-center">
@@ -47,7 +47,7 @@ export function DishRow({ item, isTranslated }: DishRowProps): ReactNode {
           </View>
         )}
       </EditableLine>
-      <OrderControl item={item} />
+      <AddToOrderButton item={item} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { BoundingBox } from '@core/api/scan';
@@ -8,6 +8,8 @@ import { getBoxStyle, scaleBox } from '../../model/photo/boxGeometry';
 import { layOutChips } from '../../model/photo/layOutChips';
 import { useOpenScan } from '../../model/ScanContext';
 import { usePriceFormatter } from '../../model/usePriceFormatter';
+
+const MemoizedPriceChip = memo(PriceChip);
 
 interface PriceChipLayerProps {
   photoSize: Size;
@@ -36,7 +38,7 @@ export function PriceChipLayer({
   // The list repeats every price, so screen readers skip the chips.
   return layOutChips(chips, region).map(({ id, props, frame }) => (
     <View key={id} aria-hidden style={getBoxStyle(frame)}>
-      <PriceChip {...props} />
+      <MemoizedPriceChip {...props} />
     </View>
   ));
 }

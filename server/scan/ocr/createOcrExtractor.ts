@@ -13,7 +13,7 @@ export interface OcrExtractor extends ScanExtractor {
 /** Independent of the core count, so that an instance's memory is too. */
 const WORKER_COUNT = 2;
 /** As many scans as two cores finish within the request timeout. */
-const MAX_QUEUE_LENGTH = 16;
+const MAX_QUEUE_LENGTH = 12;
 const TASK_TIMEOUT_MS = 25_000;
 
 /** Starts the OCR processes, which load their models while the server starts. */

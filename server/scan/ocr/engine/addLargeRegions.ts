@@ -1,17 +1,27 @@
-import { difference } from 'es-toolkit';
+import { MIN_FRAGMENT_SIZE_RATIO, MIN_LINE_ELONGATION } from './engineSettings';
+import { containsPoint, getElongation, getThickness, type Region } from './geometry';
 
-import { MIN_FRAGMENT_SIZE_RATIO } from './engineSettings';
-import { containsPoint, getThickness, type Region } from './geometry';
-
-/** Puts each large region in place of its fragments, or keeps the one that covers most of it. */
+/** Adds each large region that is not yet detected whole, in place of its fragments. */
 export function addLargeRegions(regions: Region[], largeRegions: Region[]): Region[] {
-  return largeRegions.reduce((currentRegions, large) => {
-    const fragments = currentRegions
-      .filter((region) => containsPoint(large, region.center))
-      .filter((region) => getThickness(region) > MIN_FRAGMENT_SIZE_RATIO * getThickness(large));
-    const minArea = MIN_FRAGMENT_SIZE_RATIO * large.width * large.height;
-    const whole = fragments.find(({ width, height }) => width * height > minArea) ?? large;
-    const coveredFragments = fragments.filter((region) => containsPoint(whole, region.center));
-    return [...difference(currentRegions, coveredFragments), whole];
-  }, regions);
+  const additions = largeRegions.filter(
+    (large) => !regions.some((region) => coversRegion(region, large))
+  );
+  const others = regions.filter((region) => !additions.some((large) => isFragment(region, large)));
+  return [...others, ...additions];
+}
+
+function coversRegion(region: Region, large: Region): boolean {
+  const areaRatio = (region.width * region.height) / (large.width * large.height);
+  return containsPoint(region, large.center) && areaRatio > MIN_FRAGMENT_SIZE_RATIO;
+}
+
+function isFragment(region: Region, large: Region): boolean {
+  const sizeRatio = getGlyphHeight(region) / getThickness(large);
+  return containsPoint(large, region.center) && sizeRatio > MIN_FRAGMENT_SIZE_RATIO;
+}
+
+/** A line may run in any direction, whereas a single glyph is taller than it is wide. */
+function getGlyphHeight(region: Region): number {
+  const isLine = getElongation(region) >= MIN_LINE_ELONGATION;
+  return isLine ? getThickness(region) : region.height;
 }

@@ -1,5 +1,11 @@
-import { type InferenceSession, Tensor } from 'onnxruntime-node';
-import { type Box, DetectionService, Image, type OrtModule } from 'paddleocr';
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import {
+  type Box,
+  DetectionService,
+  Image,
+  type OrtInferenceSession,
+  type OrtModule,
+} from 'paddleocr';
 import sharp from 'sharp';
 
 import type { RgbImage } from '../OcrPage';
@@ -14,7 +20,9 @@ const MODEL_STRIDE = 32;
 const MAX_SIDE_LENGTH = 100 * MODEL_STRIDE;
 
 export function createRegionDetector(session: InferenceSession): RegionDetector {
-  const service = new DetectionService({ Tensor } as OrtModule, session, {
+  // paddleocr declares its own, looser copies of ONNX Runtime's types.
+  const runtime = { InferenceSession, Tensor } as OrtModule;
+  const service = new DetectionService(runtime, session as OrtInferenceSession, {
     channelOrder: 'bgr',
     maxSideLength: MAX_SIDE_LENGTH,
     maxCandidates: MAX_REGION_COUNT,

@@ -8,6 +8,8 @@ export const MAX_DETECTION_SCALE = 2;
 export const MIN_DETECTED_LINE_HEIGHT = 19;
 export const TARGET_DETECTED_LINE_HEIGHT = 26;
 export const FINE_DETECTION_PIXEL_COUNT = 1_000_000;
+/** In radians. The detector misses lines of a page that is turned further. */
+export const MAX_LEVEL_ANGLE = 0.2;
 export const TEXT_AREA_MARGIN_SHARE = 0.05;
 /**
  * The detector misses or splits very tall glyphs, so a sparse page also gets coarse passes. Each

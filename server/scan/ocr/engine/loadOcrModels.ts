@@ -17,6 +17,10 @@ export async function loadOcrModels(threadCount: number): Promise<OcrModels> {
   const createSession = async (modelPath: string): Promise<InferenceSession> =>
     InferenceSession.create(optimizeModel(await readFile(modelPath)), {
       intraOpNumThreads: threadCount,
+      // A memory pattern is kept for each input shape, and nearly every input has a new one.
+      enableMemPattern: false,
+      // Between runs, a spinning thread would take a core from the other process.
+      extra: { session: { force_spinning_stop: '1' } },
     });
   const dictionary = await readFile(paths.dictionaryPath, 'utf8');
   // The model's classes are the CTC blank, the dictionary's lines and the space.

@@ -49,9 +49,9 @@ function canBeTotal(line: PricedLine, lines: PricedLine[]): boolean {
     .filter(({ role, price }) => role === 'unlabelled' && (line.price.isBare || !price.isBare))
     .map(({ price }) => price.amount)
     .filter((amount) => amount < line.price.amount);
-  const largerLines = lines.filter(
-    ({ price }) => price.isBare === line.price.isBare && price.amount > line.price.amount
-  );
+  const largerLines = lines
+    .filter(({ price }) => price.isBare === line.price.isBare && price.amount > line.price.amount)
+    .filter(({ price }) => price.amount < settings.MAX_LARGER_AMOUNT_RATIO * line.price.amount);
   return (
     line !== lines[0] &&
     isLargestSoFar(line, lines) &&

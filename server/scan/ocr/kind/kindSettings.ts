@@ -16,8 +16,9 @@ export const RECEIPT_EVIDENCE_WEIGHTS = {
 export const MIN_RECEIPT_SCORE = 3;
 /** A receipt prints its total at most twice as tall as its other text. */
 export const MIN_DOMINANT_HEIGHT_RATIO = 2.5;
-/** The cash, the change and one stray number may exceed a total. */
-export const MAX_LARGER_AMOUNT_COUNT = 3;
+/** The cash and the change may exceed a total. A far larger number is not an amount. */
+export const MAX_LARGER_AMOUNT_COUNT = 2;
+export const MAX_LARGER_AMOUNT_RATIO = 50;
 /** Unit prices and a tax table repeat the amounts of a receipt's items. */
 export const MAX_ITEM_SUM_RATIO = 2.5;
 export const MIN_SERIAL_NUMBER_COUNT = 2;

@@ -4,6 +4,13 @@ import { apiErrorSchema } from '@core/api/errors';
 
 import { ApiError } from '../../../ApiError';
 
+const WORKER_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // These make glibc return freed image buffers to the operating system.
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: '1048576',
+};
+
 export interface WorkerProcessOptions {
   /** A TypeScript module that registers its methods with `workerpool.worker`. */
   scriptPath: string;
@@ -34,8 +41,9 @@ export function createWorkerProcess({
       killController = new AbortController();
       return {
         forkOpts: {
-          execArgv: ['--import', 'tsx'],
-          env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
+          // Unlike `--import tsx`, this starts no loader thread.
+          execArgv: ['--require', 'tsx/cjs'],
+          env: { ...process.env, ...WORKER_ENVIRONMENT },
           serialization: 'advanced',
           // Ctrl-C signals the server's process group, and open scans must still finish.
           detached: true,

@@ -3,8 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import { getRetryDelayMs } from './getRetryDelayMs';
 
 const INTERVAL_MS = 3_600_000;
+/** The instance that runs the task in place of this one can stop before it finishes. */
+const SKIPPED_RUN_DELAY_MS = 60_000;
 
-/** Runs `task` when `server` is ready, then hourly, or sooner after a failure, until it closes. */
+/**
+ * Runs `task` when `server` is ready and then hourly, until it closes. A run that fails or
+ * returns `skipped` is repeated sooner.
+ */
 export function registerHourlyTask(
   server: FastifyInstance,
   taskName: string,
@@ -18,7 +23,7 @@ export function registerHourlyTask(
     try {
       const result = await task(controller.signal);
       server.log.info({ taskName, result }, 'Task finished');
-      scheduleRun(INTERVAL_MS, 0);
+      scheduleRun(result === 'skipped' ? SKIPPED_RUN_DELAY_MS : INTERVAL_MS, 0);
     } catch (error) {
       if (controller.signal.aborted) return;
       const retryDelayMs = getRetryDelayMs(failureCount + 1, error);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { assertHasRates } from './assertHasRates';
+import { restartBackfillForNewCurrencies } from './restartBackfillForNewCurrencies';
 import { saveDailyRates } from './saveDailyRates';
 import { saveLatestRates } from './saveLatestRates';
 import { syncHistory } from './syncHistory';
@@ -26,6 +27,7 @@ export function syncRates(
 
     const latestRates = await rateProvider.fetchLatestRates(signal);
     assertHasRates(latestRates, 'latest');
+    await restartBackfillForNewCurrencies(session, latestRates);
     await saveDailyRates(session, latestRates);
     await saveLatestRates(session, latestRates);
     await syncHistory(session, rateProvider, signal);

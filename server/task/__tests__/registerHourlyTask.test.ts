@@ -45,6 +45,14 @@ it('returns to the hourly interval after a successful retry', async () => {
   expect(startTimesInSeconds).toEqual([0, 1, 3601]);
 });
 
+it('repeats a skipped run after a minute', async () => {
+  const { startTimesInSeconds } = await startTask(jest.fn().mockResolvedValueOnce('skipped'));
+
+  await jest.advanceTimersByTimeAsync(4_000_000);
+
+  expect(startTimesInSeconds).toEqual([0, 60, 3660]);
+});
+
 it.each([
   [120, 120],
   [86_400, 3600],

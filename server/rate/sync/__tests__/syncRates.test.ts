@@ -50,6 +50,15 @@ it.each([
   ]);
 });
 
+it('backfills a currency that the provider starts to list after the first backfill', async () => {
+  await syncRates(database, createFakeRateProvider([EUR_RATE]), signal);
+  const rateProvider = createFakeRateProvider([JPY_RATE, EUR_RATE]);
+
+  await syncRates(database, rateProvider, signal);
+
+  expect(rateProvider.fetchRateRange.mock.lastCall[0]).toMatchObject({ startDate: '2021-03-16' });
+});
+
 it('overwrites a revised rate', async () => {
   await syncRates(database, createFakeRateProvider([EUR_RATE]), signal);
 

@@ -71,7 +71,8 @@ export function layOutQuickConvert(context: LayoutContext): WidgetLayout {
     type: 'column',
     width: 'fill',
     height: 'fill',
-    paddingX: 7,
+    paddingX: 9,
+    paddingY: 2,
     children: [
       heading,
       SPACER,
@@ -80,6 +81,6 @@ export function layOutQuickConvert(context: LayoutContext): WidgetLayout {
       createRow([createFlexibleCell(update), swapButton]),
     ],
   };
-  const root = createRoot({ type: 'row', paddingX: 9, paddingY: 9, children: [display, keypad] });
+  const root = createRoot({ type: 'row', paddingX: 7, paddingY: 7, children: [display, keypad] });
   return { url, conversion, root };
 }

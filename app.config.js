@@ -55,6 +55,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -68,7 +69,8 @@ module.exports = {
     ...createWidgetPlugins(APPLICATION_ID),
     '@bacons/apple-targets',
     withWatchStrings,
-    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    // On an Arabic or Hebrew phone, Android would otherwise mirror the English screens.
+    ['expo-localization', { supportedLocales: Object.keys(locales), supportsRTL: false }],
     [
       'expo-camera',
       {

@@ -1,8 +1,7 @@
 const path = require('node:path');
 
-const { withEntitlementsPlist } = require('expo/config-plugins');
-
 const getWidgetStrings = require('./getWidgetStrings');
+const withoutLiveActivities = require('./withoutLiveActivities');
 const withWidgetStrings = require('./withWidgetStrings');
 const {
   MAX_WIDGET_PAIR_COUNT,
@@ -60,14 +59,6 @@ function describeAndroidWidget([kind, { nativeName, sizes, hasPairSetting }]) {
   };
 }
 
-/** expo-widgets always adds the push entitlement, which the app has no use for. */
-function withoutPushEntitlement(config) {
-  return withEntitlementsPlist(config, (entitlementsConfig) => {
-    delete entitlementsConfig.modResults['aps-environment'];
-    return entitlementsConfig;
-  });
-}
-
 module.exports = function createWidgetPlugins(applicationId) {
   const widgets = Object.entries(WIDGETS);
   const iosOptions = {
@@ -78,7 +69,7 @@ module.exports = function createWidgetPlugins(applicationId) {
   // Plugins edit the projects in reverse order, so the first two see what expo-widgets has added.
   return [
     withWidgetStrings,
-    withoutPushEntitlement,
+    withoutLiveActivities,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', { widgets: widgets.map(describeAndroidWidget) }],
   ];

@@ -1,15 +1,28 @@
 import { readProjectFile } from './readProjectFile';
 
-/** A library's manifest requests the microphone, so the app's manifest has to remove it. */
-const REMOVED_PERMISSION = '"android.permission.RECORD_AUDIO" tools:node="remove"';
+const UNUSED_IOS_KEYS = [
+  'NSMicrophoneUsageDescription',
+  'NSSupportsLiveActivities',
+  'aps-environment',
+];
+
+/** A library or Expo's template requests these, so the app's manifest has to remove them. */
+const UNUSED_ANDROID_PERMISSIONS = ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'];
 
 export function checkPermissions(projectDirectory: string): string[] {
-  const problems = [];
-  if (readProjectFile(projectDirectory, 'infoPlist').includes('NSMicrophoneUsageDescription')) {
-    problems.push('Info.plist has NSMicrophoneUsageDescription');
-  }
-  if (!readProjectFile(projectDirectory, 'androidManifest').includes(REMOVED_PERMISSION)) {
-    problems.push('AndroidManifest.xml does not remove RECORD_AUDIO');
-  }
-  return problems;
+  const iosDeclarations =
+    readProjectFile(projectDirectory, 'infoPlist') +
+    readProjectFile(projectDirectory, 'entitlements');
+  const declaredKeys = UNUSED_IOS_KEYS.filter((key) => iosDeclarations.includes(key));
+
+  const manifest = readProjectFile(projectDirectory, 'androidManifest');
+  const requestedPermissions = UNUSED_ANDROID_PERMISSIONS.filter(
+    (permission) => !manifest.includes(`"android.permission.${permission}" tools:node="remove"`)
+  );
+  return [
+    ...declaredKeys.map((key) => `The iOS project declares ${key}`),
+    ...requestedPermissions.map(
+      (permission) => `AndroidManifest.xml does not remove ${permission}`
+    ),
+  ];
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 export const PROJECT_FILES = {
   xcodeProject: 'ios/Pennyglass.xcodeproj/project.pbxproj',
   infoPlist: 'ios/Pennyglass/Info.plist',
+  entitlements: 'ios/Pennyglass/Pennyglass.entitlements',
   widgetBundle: 'ios/ExpoWidgetsTarget/index.swift',
   androidManifest: 'android/app/src/main/AndroidManifest.xml',
 };

@@ -1,5 +1,6 @@
 import { renderAsync } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createTestServices } from '@test/app/createTestServices';
@@ -9,6 +10,7 @@ import { ANDROID } from '@test/widgets/platforms';
 import { AppProviders } from '~/AppProviders';
 
 import { getPlacedWidget, savePlacedWidget } from '../android/placedWidgets';
+import { updateAndroidWidgets } from '../android/updateAndroidWidgets';
 import { WidgetConfigurationScreen } from '../android/WidgetConfigurationScreen';
 import { writeSnapshotFile } from '../snapshotFile';
 
@@ -50,6 +52,32 @@ it('keeps the previous snapshot when a write fails', async () => {
   await widget.sendEvent('WIDGET_UPDATE');
 
   expect(widget.getTexts()).toContain('1.0870');
+});
+
+it('draws a new snapshot into every placed widget', async () => {
+  const widgetInfos = [
+    { widgetName: 'RateWidget', widgetId: 101, width: 158, height: 158 },
+    { widgetName: 'RateWidget', widgetId: 102, width: 158, height: 158 },
+    { widgetName: 'CheatSheetWidget', widgetId: 103, width: 338, height: 158 },
+  ];
+  jest
+    .spyOn(AndroidWidget, 'getWidgetInfo')
+    .mockImplementation(async (name) =>
+      widgetInfos.filter(({ widgetName }) => widgetName === name)
+    );
+  const drawWidgetById = jest.spyOn(AndroidWidget, 'drawWidgetById');
+
+  await updateAndroidWidgets(createTestSnapshot({ changedRates: { EUR: 0.5 } }));
+
+  const drawnWidgets = drawWidgetById.mock.calls.map(([trees, , id]) => [
+    id,
+    JSON.stringify(trees),
+  ]);
+  expect(drawnWidgets).toEqual([
+    [101, expect.stringContaining('"2.0000"')],
+    [102, expect.stringContaining('"2.0000"')],
+    [103, expect.stringContaining('"$2.00"')],
+  ]);
 });
 
 it('keeps a separate amount for each placed widget', async () => {

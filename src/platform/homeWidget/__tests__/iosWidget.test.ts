@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import Big from 'big.js';
 import fc from 'fast-check';
+import { t } from 'i18next';
 
 import { buildQuote } from '@core/money/buildQuote';
 import { formatAmount, formatTypedAmount } from '@core/money/formatAmount';
@@ -14,6 +15,18 @@ import { IOS } from '@test/widgets/platforms';
 
 it('invites the user to open the app before anything is published', () => {
   expect(placeIosWidget('rate').getTexts()).toEqual(['Open Pennyglass']);
+});
+
+it('passes that invitation to SwiftUI as a key of the string catalog', () => {
+  const [invitation] = placeIosWidget('rate').findViews('TextView');
+
+  expect(invitation.props).toMatchObject({ text: t('widgets.openApp'), markdownEnabled: true });
+});
+
+it.each(['quickConvert', 'cheatSheet'])("shows in %s the date of today's rates", async (kind) => {
+  const widget = await IOS.showWidget(kind, createTestSnapshot());
+
+  expect(widget.getTexts()).toContain('Updated Jan 8');
 });
 
 it.each([

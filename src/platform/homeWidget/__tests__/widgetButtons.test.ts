@@ -33,6 +33,15 @@ describe.each(PLATFORMS)('Quick Convert on $name', ({ showWidget }) => {
     expect(widget.getTexts().slice(1, 3)).toEqual(['€25', '$50.00']);
   });
 
+  it('keeps the typed amount past midnight', async () => {
+    const widget = await showWidget('quickConvert', createTestSnapshot());
+    await widget.pressKeys([...'25']);
+
+    await widget.setTime('2027-01-09T00:00');
+
+    expect(widget.getTexts()).toContain('€25');
+  });
+
   it('shows what the user pays under a rule', async () => {
     const widget = await showWidget('quickConvert', createTestSnapshot({ rules: [CARD_RULE] }));
 
@@ -75,5 +84,14 @@ describe.each(PLATFORMS)('Cheat sheet on $name', ({ showWidget }) => {
     await widget.pressKeys(Array(pressCount).fill('nextPage'));
 
     expect(widget.getTexts().slice(2, 5)).toEqual(expectedTexts);
+  });
+
+  it('keeps its multiplier past midnight', async () => {
+    const widget = await showWidget('cheatSheet', createTestSnapshot());
+    await widget.pressKeys(['nextPage']);
+
+    await widget.setTime('2027-01-09T00:00');
+
+    expect(widget.getTexts()).toContain('€1,000');
   });
 });

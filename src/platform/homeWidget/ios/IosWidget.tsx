@@ -56,10 +56,13 @@ export function IosWidget(
   const { input, pageIndex } = statesByPairCode?.[pairCode] ?? { input: '0', pageIndex: 0 };
   const layout = pages[pageIndex % pages.length];
   if (!content || !layout) {
+    // `markdownEnabled` makes SwiftUI look the text up in the extension's string catalog.
     return (
       <VStack spacing={6} modifiers={[containerBackground('#0B3B2C', 'widget')]}>
         <Image systemName="viewfinder" color="#FFD43B" />
-        <Text modifiers={[foregroundStyle('white'), minimumScaleFactor(0.5)]}>Open Pennyglass</Text>
+        <Text markdownEnabled modifiers={[foregroundStyle('white'), minimumScaleFactor(0.5)]}>
+          Open Pennyglass
+        </Text>
       </VStack>
     );
   }

@@ -9,13 +9,17 @@ import { MAX_REREAD_LENGTH, MIN_CELL_GAP, MIN_FINAL_CONFIDENCE } from './segment
 import type { OcrBlock } from '../../OcrPage';
 import type { MenuBlock, MenuPage } from '../MenuEntry';
 
+/** A leader can hide the only digit of a price, which leaves its symbol. */
+const PRICE_CHARACTER_PATTERN = /[\d\p{Sc}元]/u;
+
 /** The recognizer mixes the dots of a leader into digits ("1.2" for "12"), so they are read again. */
 async function readCells(page: MenuPage, block: OcrBlock, ink: Glyphs): Promise<MenuBlock[]> {
   const segments = findSegments(ink, MIN_CELL_GAP);
   const fittedBlock = { ...block, box: mergeBoxes(segments), glyphHeight: ink.glyphHeight };
+  const hasPrice = PRICE_CHARACTER_PATTERN.test(block.text);
   const isUncertain =
     block.confidence < MIN_FINAL_CONFIDENCE && block.text.length <= MAX_REREAD_LENGTH;
-  if (!/\d/.test(block.text) || (segments.length === 1 && !isUncertain)) return [fittedBlock];
+  if (!hasPrice || (segments.length === 1 && !isUncertain)) return [fittedBlock];
 
   const cells = await readSegments(page, segments, ink.glyphHeight);
   if (cells.length > 1) return joinSplitPrices(cells);

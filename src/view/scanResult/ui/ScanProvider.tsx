@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { ScanContext, type OpenScan } from '../model/ScanContext';
 import { LineContext } from '../model/LineContext';
+import { ScanContext, type OpenScan } from '../model/ScanContext';
 
 interface ScanProviderProps {
   openScan: OpenScan;

@@ -44,7 +44,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'bench', testDir: 'e2e/bench' },
   ],
   webServer: [...(runningAppUrl ? [] : [appServer]), ...backendServers].map((server) => ({

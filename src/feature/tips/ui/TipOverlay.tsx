@@ -1,6 +1,8 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '~/shared/lib/useAndroidBack';
 
 import { SpotlightScrim } from './SpotlightScrim';
 import { TipArrow } from './TipArrow';
@@ -14,15 +16,7 @@ export function TipOverlay({ tip }: { tip: CurrentTip }): ReactNode {
   const overlayRef = useRef<View>(null);
   const spotlight = useSpotlight(tip.id, overlayRef);
   const placement = spotlight && getTipPlacement(spotlight, insets);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      tip.skipTips();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [tip]);
+  useAndroidBack(tip.skipTips);
 
   return (
     <View

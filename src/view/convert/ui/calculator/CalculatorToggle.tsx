@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { TipTarget } from '~/feature/tips';
+import { useAndroidBack } from '~/shared/lib/useAndroidBack';
 import { IconButton } from '~/shared/ui';
 
 import { setBaseCode, setEditor } from '../../model/convertDraft';
@@ -13,6 +15,8 @@ const BUTTON_RADIUS = 22;
 export function CalculatorToggle(): ReactNode {
   const { t } = useTranslation();
   const { field, calculator } = useConvertState();
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused && calculator ? toggleCalculator : undefined);
 
   function toggleCalculator(): void {
     if (field) setBaseCode(field.code);

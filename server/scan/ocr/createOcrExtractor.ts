@@ -5,7 +5,7 @@ import type { TextBlock } from '@core/price/textBlock';
 import type { ScanExtractor } from '../ScanExtractor';
 import { createWorkerPool } from './pool/createWorkerPool';
 
-export interface OcrExtractor extends ScanExtractor {
+interface OcrExtractor extends ScanExtractor {
   /** Returns the text of `image`, with boxes in its own pixels after EXIF rotation. */
   recognizeText(image: Buffer): Promise<TextBlock[]>;
 }

@@ -5,7 +5,7 @@ import type { RgbImage } from '../OcrPage';
 import { MAX_PHOTO_PIXEL_COUNT } from './engineSettings';
 import type { Size } from './geometry';
 
-export interface DecodedPhoto extends RgbImage {
+interface DecodedPhoto extends RgbImage {
   /** The size after EXIF rotation and before any downscaling. */
   originalSize: Size;
 }

@@ -18,6 +18,13 @@ describe('unknown words', () => {
   });
 
   it.each([
+    ['es', 'Pollo frito a lo Juan', 'Fried chicken lo Juan'],
+    ['vi', 'Tôm hấp hột', 'Steamed shrimp hột'],
+  ])('does not read three letters as the stem of a term: %s %s', (language, label, expected) => {
+    expect(translateLabel(label, language, 'en')).toMatchObject({ name: expected });
+  });
+
+  it.each([
     ['it', 'Pizza Don Camillo'],
     ['zh', '金玉满堂富贵豆腐'],
   ])('returns null for a mostly unknown name: %s %s', (language, label) => {

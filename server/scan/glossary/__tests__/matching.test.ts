@@ -63,6 +63,16 @@ describe.each([
     ],
   },
   {
+    rule: 'selects the meaning of an ambiguous word by its phrase',
+    cases: [
+      ['es', 'Tacos de cola', 'Oxtail tacos'],
+      ['es', 'Cola de langosta', 'Lobster tail'],
+      ['es', 'Ron con cola', 'Rum with cola'],
+      ['es', 'Agua de tuna', 'Prickly pear drink'],
+      ['zh', '烤肠', 'Grilled sausage'],
+    ],
+  },
+  {
     rule: 'tolerates the gender and case of an adjective',
     cases: [
       ['es', 'Berenjenas fritas', 'Fried eggplant'],

@@ -17,7 +17,10 @@ export function spawnScript(scriptPath: string, variables: Record<string, string
   const env = { ...process.env, ...UNSET_VARIABLES, PORT: '0', ...variables };
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath], { env });
   const exitCode = once(child, 'close').then(([code]) => code);
-  addCleanup(() => child.kill('SIGKILL'));
+  addCleanup(async () => {
+    child.kill('SIGKILL');
+    await exitCode;
+  });
 
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));

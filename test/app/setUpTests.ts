@@ -1,5 +1,7 @@
-import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { initializeI18n } from '~/shared/i18n';
 
@@ -7,7 +9,6 @@ import { resetFakeCamera } from './fakeCamera';
 import { mockServer } from './mockServer';
 
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeAll(async () => {
   mockServer.listen({ onUnhandledRequest: 'error' });
@@ -21,6 +22,9 @@ beforeEach(() => {
   focusManager.setFocused(true);
   resetFakeCamera();
 });
+
+// The automatic cleanup yields before it unmounts, which lets timers update state outside `act`.
+afterEach(cleanupAsync);
 
 afterEach(() => {
   mockServer.resetHandlers();

@@ -25,7 +25,7 @@ const fontDefinitions = Object.entries(FONT_FACES).map(([weight, face]) => ({
 }));
 
 const locales = mapNativeLocales((language) => {
-  const permissions = require(`./src/shared/i18n/locales/${language}/permissions.json`);
+  const { permissions } = require(`./src/shared/i18n/locales/${language}.json`);
   const ios = {
     NSCameraUsageDescription: permissions.camera,
     NSPhotoLibraryUsageDescription: permissions.photos,

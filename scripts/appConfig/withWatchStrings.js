@@ -18,8 +18,7 @@ function findLocalizedKeys(directory) {
 }
 
 function getText(key, language) {
-  const [section, ...keyPath] = key.split('.');
-  const text = get(require(`../../src/shared/i18n/locales/${language}/${section}.json`), keyPath);
+  const text = get(require(`../../src/shared/i18n/locales/${language}.json`), key);
   if (typeof text !== 'string') throw new Error(`No text for key=${key}, language=${language}`);
   return text;
 }

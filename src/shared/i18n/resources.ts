@@ -1,9 +1,9 @@
-import de from './locales/de';
-import en from './locales/en';
-import es from './locales/es';
-import fr from './locales/fr';
-import ja from './locales/ja';
-import zh from './locales/zh';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ja from './locales/ja.json';
+import zh from './locales/zh.json';
 
 export const RESOURCES = {
   en: { translation: en },

@@ -2,19 +2,7 @@ import { matchSorter, rankings } from 'match-sorter';
 
 import { CURRENCIES, getCurrency } from './catalog';
 import { getCurrencyName, getCurrencyRegionNames } from './currencyNames';
-
-export const POPULAR_CURRENCY_CODES = [
-  'USD',
-  'EUR',
-  'GBP',
-  'JPY',
-  'CHF',
-  'CAD',
-  'AUD',
-  'CNY',
-  'MXN',
-  'THB',
-];
+import { POPULAR_CURRENCY_CODES } from './popularCurrencies';
 
 const CODES_BY_POPULARITY = [
   ...new Set([...POPULAR_CURRENCY_CODES, ...CURRENCIES.map(({ code }) => code)]),

@@ -7,10 +7,17 @@ import { maskNonPrices } from './notation/maskNonPrices';
 import { parseNumberToken } from './notation/parseNumberToken';
 import type { PrintedPrice } from './printedPrice';
 import { assignSymbols } from './symbol/assignSymbols';
+import { POPULAR_CURRENCY_CODES } from '../currency/popularCurrencies';
 import { matchAt } from '../text/matchAt';
 import { normalizeCharacters } from '../text/normalizeCharacters';
 
 const PERCENT_OR_DEGREE_PATTERN = / ?[%٪°]/y;
+
+/** Returns the currency whose notation applies: the hint or the most popular of `candidateCodes`. */
+function selectCurrency(candidateCodes: readonly string[], currencyHint: string): string {
+  const preferredCodes = [currencyHint, ...POPULAR_CURRENCY_CODES, ...candidateCodes];
+  return preferredCodes.find((code) => candidateCodes.includes(code)) ?? currencyHint;
+}
 
 /**
  * Returns the prices in `line` from left to right. `currencyHint` is the source currency; it
@@ -31,8 +38,7 @@ export function findPrices(line: string, currencyHint = ''): PrintedPrice[] {
     if (!symbol && !isBarePrice(maskedText, token, currencyHint)) return [];
 
     const currencyCodes = symbol?.currencyCodes ?? token.scaleSuffix?.currencyCodes ?? [];
-    const currencyCode =
-      currencyCodes.find((code) => code === currencyHint) ?? currencyCodes[0] ?? currencyHint;
+    const currencyCode = selectCurrency(currencyCodes, currencyHint);
     const number = parseNumberToken(token, hasThreeDecimals(text, token.start, currencyCode));
     if (!number) return [];
     const price = {

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CURRENCIES } from '@core/currency/catalog';
-import { POPULAR_CURRENCY_CODES, searchCurrencies } from '@core/currency/searchCurrencies';
+import { POPULAR_CURRENCY_CODES } from '@core/currency/popularCurrencies';
+import { searchCurrencies } from '@core/currency/searchCurrencies';
 import { flattenSections, type SectionRow } from '~/shared/lib/flattenSections';
 
 const ALL_CODES = CURRENCIES.map(({ code }) => code);

@@ -1,5 +1,6 @@
 import type { TextBlock } from '@core/price/textBlock';
 
+import { hasComparablePrices } from './hasComparablePrices';
 import {
   MAX_TAG_PEER_COUNT,
   MAX_TAG_PRICE_COUNT,
@@ -17,6 +18,6 @@ export function isMenu(blocks: TextBlock[], priceHeights: number[]): boolean {
     columns.length > blocks.length / 2 ||
     priceHeights.length > MAX_TAG_PRICE_COUNT ||
     peers.length > MAX_TAG_PEER_COUNT ||
-    (peers.length > 1 && maxHeight < MIN_PROMINENT_HEIGHT_RATIO)
+    (peers.length > 1 && maxHeight < MIN_PROMINENT_HEIGHT_RATIO && hasComparablePrices(blocks))
   );
 }

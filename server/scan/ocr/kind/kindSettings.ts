@@ -30,3 +30,5 @@ export const MIN_PEER_HEIGHT_RATIO = 0.6;
 /** A tag has a few large prices, such as a member price, and a few small numbers. */
 export const MAX_TAG_PEER_COUNT = 3;
 export const MAX_TAG_PRICE_COUNT = 9;
+/** Even a short menu has two prices that differ by at most this factor. */
+export const MAX_DISH_PRICE_RATIO = 4;

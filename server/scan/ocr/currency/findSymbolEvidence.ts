@@ -12,6 +12,8 @@ const LATIN_LETTER_PATTERN = /^[a-z]$/;
 const CODE_FRAGMENT_PATTERN = /^(?:[A-Za-z]+ ?\d|\d ?[A-Za-z]+|\d+[A-Z]{2})$/;
 const SERIAL_NUMBER_PATTERN =
   /(?<![a-z\d.,])(?=[a-z\d]*?(?:\d[a-y]+\d|[a-z]\d+[a-z]))[a-z\d]+(?![a-z\d]|[.,]\d)/gi;
+/** A phone or document number is no price, so its label, such as `DT:`, is no symbol. */
+const ZERO_PREFIXED_NUMBER_PATTERN = /^\D*0\d\d/;
 
 function listWords(text: string): string[] {
   return text.match(WORD_PATTERN) ?? [];
@@ -20,8 +22,9 @@ function listWords(text: string): string[] {
 function findPriceSymbols(line: string): CurrencyEvidence[] {
   return findPrices(line)
     .filter(({ currencyCodes }) => currencyCodes.length > 0)
-    .map(({ currencyCodes, start, end }) => {
+    .flatMap(({ currencyCodes, start, end }) => {
       const text = line.slice(start, end);
+      if (ZERO_PREFIXED_NUMBER_PATTERN.test(text)) return [];
       const isUnreliable =
         CODE_FRAGMENT_PATTERN.test(text) ||
         listWords(text).every((word) => UNRELIABLE_SYMBOLS.has(word.toLowerCase()));
@@ -31,21 +34,17 @@ function findPriceSymbols(line: string): CurrencyEvidence[] {
 
 function needsAdjacentPrice(word: string): boolean {
   const key = word.toLowerCase();
-  const isLowerCaseCode = isCurrencyCode(word.toUpperCase()) && !isCurrencyCode(word);
   return (
-    isLowerCaseCode ||
-    LATIN_LETTER_PATTERN.test(key) ||
-    UNRELIABLE_SYMBOLS.has(key) ||
-    PRICE_ONLY_SYMBOLS.has(key)
+    LATIN_LETTER_PATTERN.test(key) || UNRELIABLE_SYMBOLS.has(key) || PRICE_ONLY_SYMBOLS.has(key)
   );
 }
 
 function findDetachedSymbols(line: string): CurrencyEvidence[] {
   return listWords(line).flatMap((word) => {
     const currencyCodes = CURRENCY_CODES_BY_SYMBOL.get(word.toLowerCase());
-    return currencyCodes && !needsAdjacentPrice(word)
-      ? { currencyCodes, weight: DETACHED_SYMBOL_WEIGHT }
-      : [];
+    if (!currencyCodes || needsAdjacentPrice(word)) return [];
+    const isLowerCaseCode = isCurrencyCode(word.toUpperCase()) && !isCurrencyCode(word);
+    return { currencyCodes, weight: isLowerCaseCode ? WEAK_WEIGHT : DETACHED_SYMBOL_WEIGHT };
   });
 }
 

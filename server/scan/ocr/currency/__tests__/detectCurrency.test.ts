@@ -23,6 +23,7 @@ describe('detectCurrency', () => {
         'B120|B85': 'THB',
         '45.000d|60.000d': 'VND',
         '980月|650月': 'JPY',
+        '120t|85t': 'TRY',
         '149|PYE': 'RUB',
         '本体 198元|税込 213': 'JPY',
         'RS 19,99|Preco': 'BRL',
@@ -35,6 +36,15 @@ describe('detectCurrency', () => {
       },
       'the words of a language': { 'Celkem|Dekujeme': 'CZK', 'Summe 12,50|Vielen Dank': 'EUR' },
       'a tax term': { 'CGST 2.5%': 'INR', '$19.78|TVQ': 'CAD', 'Herav MVA|49 kr': 'NOK' },
+      'a lower-case code and a number format': { '45.000|vnd': 'VND' },
+      'a tax number': {
+        '30-12345678-9|$ 500': 'ARS',
+        '76.123.456-K|$5.900': 'CLP',
+        '900.123.456-7|$5.900': 'COP',
+        '12.345.678/0001-90': 'BRL',
+        '12345678-2-41': 'HUF',
+        '01.234.567.8-901.000': 'IDR',
+      },
       'a phone prefix': { 'Tel +852 2555 0100|$68': 'HKD', '+351 21 555 0100': 'EUR' },
       'a domain': { 'www.example.com.au|$5.00': 'AUD', 'info@example.dk|49 kr': 'DKK' },
       'an address': { 'Springfield, IL 62701': 'USD', 'Leeds LS1 4AP': 'GBP' },
@@ -54,6 +64,10 @@ describe('detectCurrency', () => {
     'London Fog|4.50',
     '49 kr',
     'Ref A12FT9',
+    'DT:0905550100',
+    'Bufala DOP 9.50',
+    "We'll be back",
+    'vnd',
   ])('returns null for "%s"', (lines) => {
     expect(detectInLines(lines)).toBeNull();
   });

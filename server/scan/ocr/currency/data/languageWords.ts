@@ -40,7 +40,10 @@ export const LANGUAGE_WORDS: Record<string, string[]> = {
   'IDR MYR': ['terima kasih, jumlah, tunai, harga, jalan, minuman, makanan'],
   IDR: ['kembali, pajak, kasir, bayar, diskon, jl'],
   MYR: ['cukai, baki, resit, taman, jln'],
-  VND: ['tổng cộng, thành tiền, tiền mặt, hóa đơn, cảm ơn, thanh toán, đơn giá, thực đơn, các món'],
+  VND: [
+    'tổng cộng, thành tiền, tiền mặt, hóa đơn, cảm ơn, thanh toán, đơn giá, thực đơn, các món',
+    'tổng tiền, thu ngân, khách hàng, chiết khấu, số lượng, khuyến mãi',
+  ],
   CNY: ['合计, 小计, 金额, 单价, 找零, 实收, 应收, 谢谢, 欢迎, 电话, 会员, 规格, 产地, 售价'],
   'TWD HKD MOP': ['謝謝, 歡迎, 收據, 單價, 售價, 總計, 會員, 餐廳, 服務費'],
   JPY: ['値引, 対象, 釣銭, 点数, 定食, 価格, 株式会社'],

@@ -38,10 +38,16 @@ const POSTAL_CODES: PatternTable = {
 };
 
 const TAX_NUMBERS: PatternTable = {
+  ARS: /(?<![\d-])(?:2[0347]|3[034])-\d{8}-\d(?![\d-])/,
+  BRL: /\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d/,
   CHF: /CHE[- ]?\d{3}[. ]?\d{3}[. ]?\d{3}/,
+  CLP: /(?<![\d.])\d\d\.\d{3}\.\d{3}-[\dK]\b/,
+  COP: /(?<![\d.])[89]\d\d\.\d{3}\.\d{3}-\d\b/,
   CZK: /CZ ?\d{8,10}\b/,
   EUR: /(?:ATU ?\d{8}|\b(?:DE|PT|EL|EE|LT) ?\d{9}|\b(?:FR|IT) ?\d{11}|\bBE ?0\d{9}|NL ?\d{9}B\d\d)\b/,
   GBP: /\bGB ?\d{3} ?\d{4} ?\d\d\b/,
+  HUF: /(?<![\d-])\d{8}-[1-5]-\d\d(?![\d-])/,
+  IDR: /\d\d\.\d{3}\.\d{3}\.\d-\d{3}\.\d{3}/,
   INR: /\b\d\d[A-Z]{5}\d{4}[A-Z]\dZ/,
   KRW: /(?<![\d-])\d{3}-\d\d-\d{5}(?![\d-])/,
   PLN: /NIP:? ?(?:\d-?){10}/,
@@ -62,7 +68,7 @@ const MISREAD_WORDS: PatternTable = {
   UAH: /(?<![A-Za-z])(?:[rTF]PH|CYMA)(?![A-Za-z])/,
 };
 
-/** What it returns for € £ ₩ ฿ ₫ ₽ 円 and R$. Each distinct price counts. */
+/** What it returns for € £ ₩ ฿ ₫ ₽ ₺ 円 and R$. Each distinct price counts. */
 const MISREAD_SIGNS: PatternTable = {
   BRL: /\bRS\b/,
   EUR: /(?<![A-Za-z])[CE]\.?\d{1,3}[.,]\d\d\b|\d{1,3},\d\d ?[CEe]$/gm,
@@ -71,6 +77,7 @@ const MISREAD_SIGNS: PatternTable = {
   KRW: /\bW ?\d{1,3},?\d00\b/g,
   RUB: /\b\d{3,4} ?[Pp]\.?$/gm,
   THB: /\bB\d{1,3}[059](?:\.\d\d)?$/gm,
+  TRY: /^\d{2,4}(?:[.,]\d\d)? ?t$|^t\d{2,4}(?:[.,]\d\d)?$/gm,
   VND: /\d{1,3}[.,]\d00 ?d\b/g,
 };
 

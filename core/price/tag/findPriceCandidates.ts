@@ -12,6 +12,7 @@ import type { PrintedPrice } from '../printedPrice';
 import type { TextBlock } from '../textBlock';
 
 const INTEGER_PATTERN = /^\d+$/;
+const TENTHS_PATTERN = /^\d+[.,]\d$/;
 /** Text between two prices describes the second, except for a suffix such as `(税込)` or `/kg`. */
 const SUFFIX_PATTERN = / ?(?:\([^\d()]+\)|\/[^\s\d]+)/y;
 
@@ -48,7 +49,8 @@ export function findPriceCandidates(
     const textBefore = line.text.slice(captionEnds[index - 1], price.start);
     const textAfter = line.text.slice(price.end, captionEnds[index]);
     const caption = `${textBefore.trim()} ${textAfter.trim()}`.trim();
-    const role = findPriceRole(textBefore + line.text.slice(price.start, price.end) + textAfter);
+    const priceText = line.text.slice(price.start, price.end);
+    const role = findPriceRole(textBefore + priceText + textAfter);
     // An integer among ordinary words, as in "Merlot 2019", is part of a name.
     if (isInteger(price) && !role && countLetters(caption) >= MIN_NAME_LETTER_COUNT) return [];
 
@@ -65,6 +67,7 @@ export function findPriceCandidates(
       caption: { text: caption, box: line.box },
       role,
       isBareInteger: isInteger(price) && currencyCodes.length === 0,
+      isBareTenths: TENTHS_PATTERN.test(priceText),
     };
   });
 }

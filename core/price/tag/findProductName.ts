@@ -1,4 +1,5 @@
 import { countLetters } from './countLetters';
+import { findDetachedSymbols } from './findDetachedSymbols';
 import { findMinimum } from './findMinimum';
 import type { TagPhrase } from './tagPrice';
 import {
@@ -25,7 +26,10 @@ function scoreName({ text, box }: TextBlock, priceBox: BoundingBox): number {
 /** Returns the largest, longest phrase near `priceBox`, with the lines that continue it. */
 export function findProductName(priceBox: BoundingBox, phrases: TagPhrase[]): TextBlock | null {
   const names = phrases.filter(
-    ({ text, role }) => !role && countLetters(text) >= MIN_NAME_LETTER_COUNT
+    (phrase) =>
+      !phrase.role &&
+      countLetters(phrase.text) >= MIN_NAME_LETTER_COUNT &&
+      findDetachedSymbols([phrase]).length === 0
   );
   const name = findMinimum(names, (phrase) => -scoreName(phrase, priceBox));
   if (!name) return null;

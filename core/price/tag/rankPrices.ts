@@ -31,6 +31,12 @@ function findPayablePrice(headline: PriceCandidate, prices: PriceCandidate[]): P
   return substitute ?? headline;
 }
 
+/** Beside a price with cents, a bare number without them is a quantity or is in minor units. */
+function lacksCents(price: PriceCandidate, headline: PriceCandidate): boolean {
+  const headlineHasCents = headline.hasFraction && !headline.isBareTenths;
+  return headlineHasCents && (price.isBareInteger || price.isBareTenths);
+}
+
 /** Another price of the same tag is near, and has a caption or the notation of `headline`. */
 function isRelatedPrice(price: PriceCandidate, headline: PriceCandidate): boolean {
   const ratio = price.amount.toNumber() / headline.amount.toNumber();
@@ -39,6 +45,7 @@ function isRelatedPrice(price: PriceCandidate, headline: PriceCandidate): boolea
   const sharesFormat = !price.isBareInteger && (price.hasFraction || !headline.hasFraction);
   return (
     (price.role !== undefined || sharesSymbol || sharesFormat) &&
+    !lacksCents(price, headline) &&
     ratio !== 1 &&
     Math.max(ratio, 1 / ratio) <= maxRatio &&
     getBoxDistance(price.box, headline.box) <= MAX_TAG_DISTANCE * headline.box.height

@@ -12,14 +12,17 @@ import { restoreMergedCents } from './restoreMergedCents';
 import { SECONDARY_ROLES } from './roleKeywords';
 import { selectTagLines } from './selectTagLines';
 import type { PriceCandidate, TagPhrase, TagPrice } from './tagPrice';
-import { MAX_SMALL_PRINT_HEIGHT_RATIO } from './tagSettings';
+import { MAX_SMALL_PRINT_DISTANCE, MAX_SMALL_PRINT_HEIGHT_RATIO } from './tagSettings';
 import { normalizeCharacters } from '../../text/normalizeCharacters';
+import { getBoxDistance } from '../boxes';
 import type { TextBlock } from '../textBlock';
 
 /** An article number or a former price must not stand in for large print that is illegible. */
 function isSmallPrint({ isBareInteger, role, box }: PriceCandidate, blocks: TextBlock[]): boolean {
   const isMuchTallerNumber = (block: TextBlock): boolean =>
-    box.height < MAX_SMALL_PRINT_HEIGHT_RATIO * block.box.height && /\d/.test(block.text);
+    box.height < MAX_SMALL_PRINT_HEIGHT_RATIO * block.box.height &&
+    getBoxDistance(box, block.box) <= MAX_SMALL_PRINT_DISTANCE * block.box.height &&
+    /\d/.test(block.text);
   const isSecondary = role ? SECONDARY_ROLES.includes(role) : isBareInteger;
   return isSecondary && blocks.some(isMuchTallerNumber);
 }

@@ -23,6 +23,8 @@ export interface PriceCandidate extends Omit<PrintedPrice, 'start' | 'end'> {
   role?: PriceRole;
   /** Digits only, without a symbol or a separator, as in an article number or a year. */
   isBareInteger: boolean;
+  /** One decimal and no symbol, as in a weight or in 16.1¢ without its sign. */
+  isBareTenths: boolean;
 }
 
 /** Text on a tag that has no price. */

@@ -15,8 +15,9 @@ export const MAX_TAG_DISTANCE = 5;
 /** Captions other than units precede their price, so one below a price counts as further away. */
 export const TRAILING_CAPTION_PENALTY = 2;
 
-/** A number below this share of the height of another one is small print. */
+/** A number below this share of the height of another one, and this near it, is small print. */
 export const MAX_SMALL_PRINT_HEIGHT_RATIO = 0.6;
+export const MAX_SMALL_PRINT_DISTANCE = 3;
 
 /** A price's prominence is its height times these weights. */
 export const BARE_INTEGER_WEIGHT = 0.7;

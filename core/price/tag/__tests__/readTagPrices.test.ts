@@ -152,6 +152,17 @@ describe('readTagPrices', () => {
       expect(readAmounts(blocks)).toEqual([2.99]);
     });
 
+    it.each(['12.4', 'Unit price 12.4', 'When you buy 4 or more'])(
+      'omits "%s" beside a price with cents',
+      (text) => {
+        expect(readAmounts(createBlocks(['$5.49', 0, 0, 80], [text, 0, 100, 20]))).toEqual([5.49]);
+      }
+    );
+
+    it('reads an integer price despite a larger digit on a distant package', () => {
+      expect(readAmounts(createBlocks(['Omega 3', 0, 0, 100], ['480', 0, 700, 40]))).toEqual([480]);
+    });
+
     it('omits the price of a distant tag', () => {
       expect(readAmounts(createBlocks(['2.49', 0, 0, 40], ['5.99', 600, 0, 36]))).toEqual([2.49]);
     });
@@ -193,6 +204,14 @@ describe('readTagPrices', () => {
 
     it('labels the first price with the lines of the product name', () => {
       expect(readTagPrices(blocks)[0].label).toBe('Mature Cheddar Extra Strong');
+    });
+
+    it('keeps a currency code out of the product name', () => {
+      const [price] = readTagPrices(
+        createBlocks(['Green tea', 0, 0, 30], ['vnd', 0, 34, 30], ['45.000', 0, 80, 80])
+      );
+
+      expect(price.label).toBe('Green tea');
     });
 
     it('labels another price with its caption', () => {

@@ -1,10 +1,10 @@
+import { median } from 'es-toolkit';
 import { Image } from 'paddleocr';
 
 import type { BoundingBox } from '@core/api/scan';
 import { getBottom, getRight } from '@core/price/boxes';
 
 import { splitLevels } from '../splitLevels';
-import { getMedian } from '../statistics';
 import type { LineCrop } from './cropLine';
 
 const THRESHOLD_SAMPLE_INSET = 0.2;
@@ -32,7 +32,7 @@ function measureBackground(crop: LineCrop): number {
     { ...box, y: getBottom(box), height: 1 },
     { ...box, x: getRight(box), width: 1 },
   ];
-  return getMedian(edges.flatMap((edge) => getLevels(crop, edge)));
+  return median(edges.flatMap((edge) => getLevels(crop, edge)));
 }
 
 /** A text box can overlap the frame of the tag, but its centre does not. */

@@ -3,6 +3,7 @@ import { containsCenter, getCenterX, getRight, isOnLine, mergeBoxes } from '@cor
 
 import {
   MAX_INTEGER_HEIGHT,
+  MAX_INTEGER_OVERHANG,
   MAX_SMALL_GLYPH_GAP,
   MAX_SMALL_GLYPH_HEIGHT,
   MIN_INTEGER_HEIGHT,
@@ -43,6 +44,7 @@ export function findSizeSteps(glyphs: BoundingBox[], textBox: BoundingBox): Size
     (glyph) =>
       glyph.height >= MIN_INTEGER_HEIGHT * textBox.height &&
       glyph.height <= MAX_INTEGER_HEIGHT * textBox.height &&
+      textBox.y - glyph.y <= MAX_INTEGER_OVERHANG * textBox.height &&
       containsCenter(textBox, glyph)
   );
   return largeGlyphs.flatMap((glyph) => {

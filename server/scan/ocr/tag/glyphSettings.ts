@@ -16,6 +16,8 @@ export const MIN_INK_COVERAGES = [0.5, 0.75];
 /** The height of the integer's digits, as a multiple of the block's height. */
 export const MIN_INTEGER_HEIGHT = 0.45;
 export const MAX_INTEGER_HEIGHT = 1.6;
+/** A glyph that extends further above the block is a digit merged with the previous line. */
+export const MAX_INTEGER_OVERHANG = 0.15;
 /** The side of the square before a block of cents that is searched for their integer, likewise. */
 export const MISSED_INTEGER_SIZE = 1.8;
 
@@ -30,6 +32,9 @@ export const RECOGNITION_PADDING = 0.2;
 /** The recognizer merges narrow glyphs, so their image is widened by this factor. */
 export const RECOGNITION_STRETCH = 1.4;
 
-export const MIN_INTEGER_CONFIDENCE = 0.85;
+export const MIN_SMALL_DIGITS_CONFIDENCE = 0.85;
+/** Digits of one size are read with nearly full confidence, and merged cents lower it. */
+export const MIN_INTEGER_CONFIDENCE = 0.92;
+export const MIN_PRICE_CONFIDENCE = 0.7;
 /** Below this confidence, text is typically another script read as Latin lookalikes. */
 export const MIN_LABEL_CONFIDENCE = 0.85;

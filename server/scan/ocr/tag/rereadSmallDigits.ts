@@ -1,69 +1,65 @@
-import type { BoundingBox } from '@core/api/scan';
-import { getRight, mergeBoxes } from '@core/price/boxes';
 import { formatSmallDigits } from '@core/price/notation/formatSmallDigits';
-import type { TextBlock } from '@core/price/textBlock';
-import { normalizeCharacters } from '@core/text/normalizeCharacters';
 
-import type { OcrBlock, RecognizedText } from '../OcrPage';
-import { cropLine, type LineCrop } from './cropLine';
-import { findGlyphs } from './findGlyphs';
-import { findSizeSteps } from './findSizeSteps';
-import { MIN_INK_COVERAGES, MIN_INTEGER_CONFIDENCE } from './glyphSettings';
-import { isolateGlyphs } from './isolateGlyphs';
+import type { OcrBlock } from '../OcrPage';
+import { countDigits } from './countDigits';
+import { MIN_SMALL_DIGITS_CONFIDENCE } from './glyphSettings';
+import { readSizeSteps, type SizeStepReading } from './readSizeSteps';
 import type { TagPage } from './TagPage';
 
 const INTEGER_PATTERN = /^(.*\d)\W?$/;
 const SMALL_DIGITS_PATTERN = /^\D{0,2}(\d\d0?)(?!\d|%)/;
 /** Marks such as ° and " after the integer are misread small digits, not a suffix. */
 const SUFFIX_PATTERN = /[\p{L}\p{Sc}/(). ]*$/u;
+const SEPARATOR_PATTERN = /\d[.,]\d/;
 
-/** Misread cents are a small error, whereas a lost digit or a false group changes the magnitude. */
-function keepsMagnitude(firstText: string, integer: string, smallDigits: string): boolean {
-  const firstDigitCount = firstText.replace(/\D/g, '').length;
-  return smallDigits.length === 2 && (integer + smallDigits).length >= firstDigitCount;
+/** Uncertain cents are a small error, which is acceptable only to supply a missing separator. */
+function correctsMagnitude(firstText: string, integer: string, smallDigits: string): boolean {
+  return (
+    !SEPARATOR_PATTERN.test(firstText) &&
+    smallDigits.length === 2 &&
+    countDigits(integer + smallDigits) >= countDigits(firstText)
+  );
 }
 
-async function readSizeStep(
-  crop: LineCrop,
-  minInkCoverage: number,
-  firstText: string,
-  page: TagPage
-): Promise<TextBlock | null> {
-  const { glyphs, backgroundLevel } = findGlyphs(crop, minInkCoverage);
-  const readGlyphs = async (box: BoundingBox): Promise<RecognizedText> => {
-    const line = await page.recognizeLine(await isolateGlyphs(crop, box, backgroundLevel));
-    return { ...line, text: normalizeCharacters(line.text) };
-  };
+async function readPrice(
+  block: OcrBlock,
+  { smallText, readLargeText, width }: SizeStepReading
+): Promise<OcrBlock | null> {
+  const smallDigits = SMALL_DIGITS_PATTERN.exec(smallText.text)?.[1];
+  if (!smallDigits) return null;
 
-  for (const { largeBox, smallBox } of findSizeSteps(glyphs, crop.textBox)) {
-    const smallText = await readGlyphs(smallBox);
-    const smallDigits = SMALL_DIGITS_PATTERN.exec(smallText.text)?.[1];
-    if (!smallDigits) continue;
-    const integer = INTEGER_PATTERN.exec((await readGlyphs(largeBox)).text)?.[1];
-    const isCertain = smallText.confidence >= MIN_INTEGER_CONFIDENCE;
-    if (integer && (isCertain || keepsMagnitude(firstText, integer, smallDigits))) {
-      return {
-        text: integer + formatSmallDigits(smallDigits),
-        box: mergeBoxes([largeBox, smallBox]),
-      };
-    }
-  }
-  return null;
+  const largeText = await readLargeText();
+  const integer = INTEGER_PATTERN.exec(largeText.text)?.[1];
+  const isCertain = smallText.confidence >= MIN_SMALL_DIGITS_CONFIDENCE;
+  if (!integer || !(isCertain || correctsMagnitude(block.text, integer, smallDigits))) return null;
+
+  const suffix = SUFFIX_PATTERN.exec(block.text)?.[0] ?? '';
+  return {
+    ...block,
+    text: integer + formatSmallDigits(smallDigits) + suffix,
+    confidence: Math.max(block.confidence, largeText.confidence),
+    box: { ...block.box, width: Math.max(block.box.width, width) },
+  };
+}
+
+function endsWithSmallDigits({ text }: OcrBlock, { smallText }: SizeStepReading): boolean {
+  return (
+    !SEPARATOR_PATTERN.test(text) &&
+    countDigits(smallText.text) > 0 &&
+    text.endsWith(smallText.text)
+  );
 }
 
 /**
- * The recognizer reads 59⁹⁰ as `5990`, `590` or `59`. Where the glyphs of `block` step down in
- * size, this reads both sizes separately and returns the cents as superscripts; otherwise `null`.
+ * The recognizer reads 59⁹⁰ as `5990`, `590` or `59`. Returns `block` with its small digits as
+ * superscripts, with confidence 0 when they cannot be separated, or `null` when it has none.
  */
 export async function rereadSmallDigits(block: OcrBlock, page: TagPage): Promise<OcrBlock | null> {
-  const crop = await cropLine(page, block.box);
-  for (const minInkCoverage of MIN_INK_COVERAGES) {
-    const price = await readSizeStep(crop, minInkCoverage, block.text, page);
-    if (!price) continue;
-
-    const suffix = SUFFIX_PATTERN.exec(block.text)?.[0] ?? '';
-    const width = Math.max(block.box.width, (getRight(price.box) - crop.textBox.x) / crop.scale);
-    return { ...block, text: price.text + suffix, box: { ...block.box, width } };
+  let hasMergedDigits = false;
+  for await (const step of readSizeSteps(block.box, page)) {
+    const price = await readPrice(block, step);
+    if (price) return price;
+    hasMergedDigits ||= endsWithSmallDigits(block, step);
   }
-  return null;
+  return hasMergedDigits ? { ...block, confidence: 0 } : null;
 }

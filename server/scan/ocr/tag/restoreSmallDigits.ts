@@ -2,6 +2,7 @@ import type { BoundingBox } from '@core/api/scan';
 import { containsCenter } from '@core/price/boxes';
 
 import type { OcrBlock } from '../OcrPage';
+import { countDigits } from './countDigits';
 import { MAX_INSPECTED_BLOCK_COUNT, MISSED_INTEGER_SIZE } from './glyphSettings';
 import { rereadSmallDigits } from './rereadSmallDigits';
 import type { TagPage } from './TagPage';
@@ -20,7 +21,13 @@ function includeMissedInteger({ x, y, width, height }: BoundingBox): BoundingBox
 async function rereadBlock(block: OcrBlock, page: TagPage): Promise<OcrBlock | null> {
   const price = await rereadSmallDigits(block, page);
   if (price || !CENTS_BLOCK_PATTERN.test(block.text)) return price;
-  return rereadSmallDigits({ ...block, box: includeMissedInteger(block.box) }, page);
+
+  const widePrice = await rereadSmallDigits(
+    { ...block, box: includeMissedInteger(block.box) },
+    page
+  );
+  // Without an added digit, the tall glyph is a digit of `block` that touches other print.
+  return widePrice && countDigits(widePrice.text) > countDigits(block.text) ? widePrice : null;
 }
 
 /** Returns the blocks of `page`, with each large number and its small cents as one block. */

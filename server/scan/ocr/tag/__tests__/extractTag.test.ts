@@ -1,6 +1,6 @@
 import { extractTag } from '../extractTag';
 
-function createPage(nameText, priceText) {
+function createPage(nameText, priceText, raisedText = '') {
   return {
     blocks: [
       { text: nameText, confidence: nameText ? 1 : 0, box: { x: 0, y: 0, width: 200, height: 30 } },
@@ -10,6 +10,7 @@ function createPage(nameText, priceText) {
       const [width, height] = [Math.round(box.width), Math.round(box.height)];
       return { data: new Uint8Array(width * height * 3), width, height };
     },
+    recognizeLine: async () => ({ text: raisedText, confidence: 0.9 }),
   };
 }
 
@@ -28,6 +29,43 @@ describe('extractTag', () => {
     );
 
     expect(tag).toMatchObject({ sourceCurrency: 'GBP', items: [{ amount: 2.35 }] });
+  });
+
+  it.each([
+    ['RS', 'BRL'],
+    ['$', 'USD'],
+    ['TOP', null],
+  ])('reads raised print "%s" before a price as the currency %s', async (raisedText, expected) => {
+    const tag = await extractTag(
+      createPage('Extra Virgin', '24.99', raisedText),
+      {},
+      createRecognizer({})
+    );
+
+    expect(tag.sourceCurrency).toBe(expected);
+  });
+
+  it('takes no currency from a few letters of a script', async () => {
+    const tag = await extractTag(createPage('', '120'), {}, createRecognizer({ tha: 'กขคง' }));
+
+    expect(tag.sourceCurrency).toBeNull();
+  });
+
+  it('reads the name beside the price before larger print on distant packages', async () => {
+    const page = createPage('', '7,300');
+    const packageLines = [-600, -700, -800].map((y) => ({
+      text: '',
+      confidence: 0,
+      box: { x: 0, y, width: 300, height: 60 },
+    }));
+
+    const tag = await extractTag(
+      { ...page, blocks: [...packageLines, ...page.blocks] },
+      {},
+      createRecognizer({ kor: '체다치즈' })
+    );
+
+    expect(tag.items).toMatchObject([{ label: '체다치즈' }]);
   });
 
   it('reads an illegible name in the script that fits it', async () => {

@@ -1,4 +1,5 @@
 import { extractTagItems } from '../extractTagItems';
+import { restoreSmallDigits } from '../restoreSmallDigits';
 
 const PRICE_BOX = { x: 0, y: 0, width: 220, height: 120 };
 const LARGE_GLYPHS = [
@@ -16,6 +17,7 @@ function createPage({
   glyphs = [...LARGE_GLYPHS, ...RAISED_GLYPHS],
   inkLevel = 0,
   readings = ['90', '59'],
+  confidence = 1,
 }) {
   const isInk = (x, y) =>
     glyphs.some(
@@ -36,12 +38,12 @@ function createPage({
       });
       return { data, width, height };
     },
-    recognizeLine: async () => ({ text: remainingReadings.shift() ?? '', confidence: 1 }),
+    recognizeLine: async () => ({ text: remainingReadings.shift() ?? '', confidence }),
   };
 }
 
 async function extractAmounts(page) {
-  return (await extractTagItems(page)).map(({ amount }) => amount);
+  return extractTagItems(await restoreSmallDigits(page)).map(({ amount }) => amount);
 }
 
 describe('extractTagItems', () => {
@@ -100,6 +102,55 @@ describe('extractTagItems', () => {
     expect(await extractAmounts(page)).toEqual([4.9]);
   });
 
+  it('keeps an integer whose first digit touches the previous line', async () => {
+    const glyphs = [
+      { x: 10, y: -40, width: 45, height: 150 },
+      { x: 70, y: 10, width: 45, height: 100 },
+      { x: 130, y: 10, width: 45, height: 100 },
+    ];
+
+    const page = createPage({ blocks: [{ text: '279' }], glyphs, readings: ['79', '2'] });
+
+    expect(await extractAmounts(page)).toEqual([279]);
+  });
+
+  it('keeps an integer whose first digit touches the print below it', async () => {
+    const glyphs = [
+      { x: 10, y: 10, width: 45, height: 240 },
+      { x: 70, y: 10, width: 45, height: 140 },
+      { x: 130, y: 10, width: 45, height: 140 },
+    ];
+
+    const page = createPage({ blocks: [{ text: '279' }], glyphs, readings: ['79', '2'] });
+
+    expect(await extractAmounts(page)).toEqual([279]);
+  });
+
+  it('does not replace a printed decimal with uncertain cents', async () => {
+    const page = createPage({
+      blocks: [{ text: '42.5' }],
+      readings: ['59', '42'],
+      confidence: 0.4,
+    });
+
+    expect(await extractAmounts(page)).toEqual([42.5]);
+  });
+
+  it('returns no price when an integer ends with small digits that it cannot separate', async () => {
+    const page = createPage({ blocks: [{ text: '5993' }], readings: ['3'] });
+
+    expect(await extractAmounts(page)).toEqual([]);
+  });
+
+  it('omits an uncertain second price', () => {
+    const items = extractTagItems([
+      { text: '59.90', confidence: 1, box: PRICE_BOX },
+      { text: '5.51', confidence: 0.6, box: { x: 0, y: 130, width: 60, height: 30 } },
+    ]);
+
+    expect(items).toMatchObject([{ amount: 59.9 }]);
+  });
+
   it('returns no price rather than an uncertain integer', async () => {
     const page = createPage({ blocks: [{ text: '5990', confidence: 0.7 }], readings: [] });
 
@@ -112,7 +163,7 @@ describe('extractTagItems', () => {
   ])('labels the price with a name of confidence %d as "%s"', async (confidence, expected) => {
     const name = { text: 'Red quinoa', confidence, box: { x: 0, y: -50, width: 200, height: 40 } };
 
-    const [item] = await extractTagItems(createPage({ blocks: [name, { text: '59.90' }] }));
+    const [item] = extractTagItems([name, { text: '59.90', confidence: 1, box: PRICE_BOX }]);
 
     expect(item.label).toBe(expected);
   });

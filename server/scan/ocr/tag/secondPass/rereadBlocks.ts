@@ -1,5 +1,6 @@
 import { parsePrice } from '@core/price/parsePrice';
 
+import { readRaisedSymbol } from './readRaisedSymbol';
 import { rereadScript } from './rereadScript';
 import { GLYPH_HEIGHT_SHARE, REREAD_TIMEOUT_MS, SYMBOL_LINE_COUNT } from './rereadSettings';
 import { createLineReader, type LineReader } from '../../menu/recognition/createLineReader';
@@ -8,9 +9,9 @@ import { readPriceSymbol } from '../../menu/recognition/readPriceSymbol';
 import type { OcrBlock } from '../../OcrPage';
 import type { TagPage } from '../TagPage';
 
-/** Returns an omitted € or £ as a block of its own on the tallest price. */
-async function rereadSymbol(blocks: OcrBlock[], readLine: LineReader): Promise<OcrBlock | null> {
-  const prices = blocks
+/** Returns an omitted symbol as a block of its own on the tallest price. */
+async function rereadSymbol(page: TagPage, readLine: LineReader): Promise<OcrBlock | null> {
+  const prices = page.blocks
     .toSorted((first, second) => second.box.height - first.box.height)
     .map((block) => ({ ...block, glyphHeight: GLYPH_HEIGHT_SHARE * block.box.height }))
     .flatMap((block) => {
@@ -18,13 +19,18 @@ async function rereadSymbol(blocks: OcrBlock[], readLine: LineReader): Promise<O
       return price?.hasFraction ? { ...price, block, box: block.box, isInline: false } : [];
     })
     .slice(0, SYMBOL_LINE_COUNT);
-  const symbol = await readPriceSymbol(prices, 'eng', readLine);
-  return symbol && prices[0] ? { ...prices[0].block, text: symbol } : null;
+  const [tallestPrice] = prices;
+  if (!tallestPrice) return null;
+
+  const symbol =
+    (await readRaisedSymbol(tallestPrice.box, page)) ??
+    (await readPriceSymbol(prices, 'eng', readLine));
+  return symbol ? { ...tallestPrice.block, text: symbol } : null;
 }
 
 /**
- * Returns the blocks of a tag with what the first pass cannot read: €, £, Hangul,
- * Thai and kana. A known `currencyCode` limits the second pass to the script of its country.
+ * Returns the blocks of a tag with what the first pass cannot read: €, £, raised symbols,
+ * Hangul, Thai and kana. A known `currencyCode` limits the second pass to the script of its country.
  */
 export async function rereadBlocks(
   page: TagPage,
@@ -32,7 +38,7 @@ export async function rereadBlocks(
   recognizer: LineRecognizer
 ): Promise<OcrBlock[]> {
   const readLine = createLineReader(page, recognizer, AbortSignal.timeout(REREAD_TIMEOUT_MS));
-  const symbolBlock = currencyCode ? null : await rereadSymbol(page.blocks, readLine);
+  const symbolBlock = currencyCode ? null : await rereadSymbol(page, readLine);
   return symbolBlock
     ? [...page.blocks, symbolBlock]
     : rereadScript(page.blocks, currencyCode, readLine);

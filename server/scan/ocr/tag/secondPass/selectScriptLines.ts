@@ -1,4 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
+import { getBoxDistance } from '@core/price/boxes';
 import { findPrices } from '@core/price/findPrices';
+import { readTagPrices } from '@core/price/tag/readTagPrices';
 
 import {
   MIN_CHARACTER_DENSITY,
@@ -8,7 +12,6 @@ import {
   SCRIPT_LINE_COUNT,
 } from './rereadSettings';
 import type { OcrBlock } from '../../OcrPage';
-import { getSum } from '../../statistics';
 
 /** The first pass reads some letters of other scripts as one or two digits. */
 const MAX_STRAY_NUMBER_LENGTH = 2;
@@ -30,14 +33,21 @@ function isIllegible({ text, confidence, box }: OcrBlock): boolean {
 }
 
 /**
- * Returns the largest lines without a price that may be in a script which the first pass lacks.
+ * Returns the largest lines near the price that may be in a script which the first pass lacks.
  * Trying a script loads its model, so a mostly legible page has none unless `isScriptKnown`.
  */
 export function selectScriptLines(blocks: OcrBlock[], isScriptKnown: boolean): OcrBlock[] {
+  const [price] = readTagPrices(blocks);
+  if (!price) return [];
+
   const lines = blocks.filter(isLineOfWords);
   const candidates = isScriptKnown ? lines : lines.filter(isIllegible);
-  if (getSum(candidates.map(getArea)) < MIN_ILLEGIBLE_SHARE * getSum(lines.map(getArea))) return [];
+  if (sumBy(candidates, getArea) < MIN_ILLEGIBLE_SHARE * sumBy(lines, getArea)) return [];
+
+  // Packages around a tag have larger print than its own, in typefaces that are harder to read.
+  const scoreLine = (line: OcrBlock): number =>
+    getArea(line) / (price.box.height + getBoxDistance(line.box, price.box));
   return candidates
-    .toSorted((first, second) => getArea(second) - getArea(first))
+    .toSorted((first, second) => scoreLine(second) - scoreLine(first))
     .slice(0, SCRIPT_LINE_COUNT);
 }

@@ -14,6 +14,8 @@ export interface MenuBlock extends OcrBlock {
 export interface MenuLine extends MenuBlock {
   /** What the second pass reads: `box` and any price that is printed in the same run of text. */
   cropBox: BoundingBox;
+  /** The total width of the glyphs in pixels, for a name that the first pass could not read. */
+  inkWidth?: number;
 }
 
 export interface MenuPrice extends PrintedPrice {
@@ -27,6 +29,8 @@ export interface MenuPrice extends PrintedPrice {
 export interface MenuEntry {
   price: MenuPrice;
   name?: MenuLine;
+  /** The second line of a name that wraps. */
+  continuation?: MenuLine;
   /** The caption of the price, such as "large" or "bottle". */
   size?: string;
   heading?: MenuLine;

@@ -1,4 +1,5 @@
 import type { ScanResponse } from '@core/api/scan';
+import { mergeBoxes } from '@core/price/boxes';
 import type { TextBlock } from '@core/price/textBlock';
 
 import { findMenuEntries } from './layout/findMenuEntries';
@@ -9,7 +10,7 @@ import type { LineRecognizer } from './recognition/LineRecognizer';
 import { listCurrencyEvidence } from './recognition/listCurrencyEvidence';
 import { readMenuText } from './recognition/readMenuText';
 import { SECOND_PASS_TIMEOUT_MS } from './recognition/recognitionSettings';
-import { findUndetectedName } from './segmentation/findUndetectedName';
+import { completeNames } from './segmentation/completeNames';
 import { segmentPage } from './segmentation/segmentPage';
 import { createMenuItem } from './translation/createMenuItem';
 import { resolveTargetLanguage } from '../../glossary/resolveTargetLanguage';
@@ -35,10 +36,7 @@ export async function extractMenu(
   secondPassSignal: AbortSignal = AbortSignal.timeout(SECOND_PASS_TIMEOUT_MS)
 ): Promise<Menu> {
   const page = await segmentPage(originalPage);
-  const entries = findMenuEntries(page.blocks, options.currencyCode).map((entry) => ({
-    ...entry,
-    name: entry.name ?? findUndetectedName(page, entry.price),
-  }));
+  const entries = completeNames(page, findMenuEntries(page.blocks, options.currencyCode));
   const readLine = createLineReader(page, lineRecognizer, secondPassSignal);
   const menuText = await readMenuText(entries, options, readLine);
 
@@ -49,7 +47,9 @@ export async function extractMenu(
   return {
     items: entries.map((entry) => ({
       ...createMenuItem(entry, menuText.labels, languages),
-      labelBoundingBox: entry.name && page.mapToOriginal(entry.name.box),
+      labelBoundingBox:
+        entry.name &&
+        page.mapToOriginal(mergeBoxes([entry.name.box, (entry.continuation ?? entry.name).box])),
       priceBoundingBox: page.mapToOriginal(entry.price.box),
     })),
     sourceLanguage: languages.source,

@@ -4,6 +4,8 @@ it.each([
   ['a bullet', '- Tiramisù', 'Tiramisù'],
   ['an item number', '41. Gulaschsuppe', 'Gulaschsuppe'],
   ['a leader', 'Phở bò . . . .', 'Phở bò'],
+  ['a speck between spaced letters', '소 . 주', '소주'],
+  ['text without letters', '00', ''],
   ['allergen codes', 'Schnitzel1,3', 'Schnitzel'],
   ['Latin letter spacing', 'P I Z Z E', 'PIZZE'],
   ['spaces between Japanese characters', '醤油 ラー メン', '醤油ラーメン'],

@@ -21,6 +21,15 @@ it('returns no items for a page without text', async () => {
   expect(menu.items).toEqual([]);
 });
 
+it('lists a price that is detected twice once', async () => {
+  const page = createPage('Soup     4.50');
+  page.blocks.push({ ...page.blocks[1], confidence: 0.9 });
+
+  const menu = await extractMenu(page, ENGLISH, createRecognizer('Soup'));
+
+  expect(menu.items).toHaveLength(1);
+});
+
 it('takes the name from the second pass and the amount from the first', async () => {
   const menu = await extractMenu(
     createPage('Poulet roti 12,50'),
@@ -45,6 +54,14 @@ it('does not run the second pass on a legible Chinese menu', async () => {
   await extractMenu(page, ENGLISH, recognizer);
 
   expect(recognizer.recognizeLine).not.toHaveBeenCalled();
+});
+
+it('takes names in kanji alone for Japanese when the currency is the yen', async () => {
+  const options = { ...ENGLISH, currencyCode: 'JPY' };
+
+  const menu = await extractMenu(createPage('餃子     ¥480'), options, createRecognizer(''));
+
+  expect(menu.sourceLanguage).toBe('ja');
 });
 
 it('tries the script of the hinted currency first', async () => {

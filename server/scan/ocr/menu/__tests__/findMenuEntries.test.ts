@@ -55,6 +55,32 @@ describe('names', () => {
     expect(formatEntries(entries)).toEqual(['Soup=4.5', '=6']);
   });
 
+  it('skips a badge in small print between a name and its price', () => {
+    const entries = findEntries('#Latte      Best seller     4.50');
+
+    expect(formatEntries(entries)).toEqual(['Latte=4.5']);
+  });
+
+  it('does not take a heading of the column on the left for the name', () => {
+    const entries = findEntries('#Starters          Salad     6.00', 'Soup      4.50');
+
+    expect(formatEntries(entries)).toEqual(['Soup=4.5', 'Salad=6']);
+  });
+
+  it('does not take a numbered name with a list of ingredients for a description', () => {
+    const [entry] = findEntries('Pizza', '10 Parma (ham, rocket, cheese)     8.50');
+
+    expect(entry.name.text).toBe('10 Parma (ham, rocket, cheese)');
+  });
+
+  it.each([
+    ['after a conjunction', ['Ravioli with scallops and     16', 'Asparagus'], 'Asparagus'],
+    ['after a slash', ['Green tea/     4', 'Black tea'], 'Black tea'],
+    ['inside parentheses', ['House salad (tuna', 'Olives, egg)     7'], 'Olives, egg)'],
+  ])('finds the second line of a name that wraps %s', (_, rows, expected) => {
+    expect(findEntries(...rows)[0].continuation.text).toBe(expected);
+  });
+
   it('attaches a description to the dish above it', () => {
     const [entry] = findEntries('Soup             4.50', 'with croutons', 'Salad            6.00');
 
@@ -76,13 +102,19 @@ describe('numbers that are not prices', () => {
     ['opening hours', 'Open 12:00 - 23:00'],
     ['a weight', 'All steaks 250 g'],
     ['a surcharge in a description', 'add chicken for $3.00'],
-    ['a price that lost its decimal mark', 'Pasta             750'],
+    ['a number far larger than the prices', 'Postcode          45239'],
   ])('skips %s', (_, row) => {
     expect(formatEntries(findEntries(...rows, row))).toEqual([
       'Soup=4.5',
       'Salad=6',
       'Steak=9',
       'Trout=8',
+    ]);
+  });
+
+  it('skips the number of portions before a price', () => {
+    expect(findEntries('起司      1份65').map(({ price }) => price.amount.toNumber())).toEqual([
+      65,
     ]);
   });
 
@@ -107,6 +139,18 @@ describe('numbers that are not prices', () => {
   });
 });
 
+describe('a column of prices with cents', () => {
+  const rows = ['Soup      4.50', 'Salad     6.00', 'Steak     9.00'];
+
+  it('restores a lost decimal mark', () => {
+    expect(formatEntries(findEntries(...rows, 'Pasta     750')).at(-1)).toBe('Pasta=7.5');
+  });
+
+  it('keeps an integer that would be implausibly small with a decimal mark', () => {
+    expect(formatEntries(findEntries(...rows, 'Barolo    120')).at(-1)).toBe('Barolo=120');
+  });
+});
+
 describe('sizes', () => {
   it.each(['Pizza     7,40   9,40', 'Pizza     7,40/9,40', 'Pizza     7,409,40'])(
     'gives both prices of "%s" the same name',
@@ -117,6 +161,8 @@ describe('sizes', () => {
 
   it.each([
     ['atop the columns', ['          small large', 'Pizza     7,40   9,40'], ['small', 'large']],
+    ['that are measures', ['Cola     0,3l  2,50    0,5 l  3,80'], ['0,3l', '0,5 l']],
+    ['that are litres without a unit', ['Cola     0,33    2,50'], ['0,33']],
     ['before each price', ['Pizza     S 7,40 L 9,40'], ['S', 'L']],
   ])('reads the captions %s', (_, rows, expected) => {
     expect(findEntries(...rows).map((entry) => entry.size)).toEqual(expected);

@@ -1,38 +1,14 @@
-import { sampleRegion } from '../../engine/sampleRegion';
+import { ADVANCE, drawMarks, ROW_HEIGHT } from './drawMarks';
 import { splitBlock } from '../segmentation/splitBlock';
 
-const ADVANCE = 11;
-const PAGE_HEIGHT = 40;
-const BASELINE = 30;
-const MARK_SIZES = { '#': [10, 20], $: [10, 25], '.': [3, 3], ' ': [0, 0] };
-
 /** Draws `marks` as rectangles and splits them. The recognizer returns `rereadTexts` in turn. */
-async function splitMarks(marks, text, rereadTexts = []) {
-  const width = (marks.length + 2) * ADVANCE;
-  const image = {
-    width,
-    height: PAGE_HEIGHT,
-    data: new Uint8Array(width * PAGE_HEIGHT * 3).fill(255),
-  };
-  for (const [index, mark] of [...marks].entries()) {
-    const [markWidth, markHeight] = MARK_SIZES[mark];
-    for (let y = BASELINE - markHeight; y < BASELINE; y++) {
-      const start = y * width + (index + 1) * ADVANCE;
-      image.data.fill(0, 3 * start, 3 * (start + markWidth));
-    }
-  }
+async function splitMarks(marks, text, rereadTexts = [], confidence = 0.99) {
   const page = {
-    cropRegion: (box) => {
-      const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-      return sampleRegion(image, { ...box, center, angle: 0 }, box);
-    },
+    cropRegion: drawMarks(marks),
     recognizeLine: async () => ({ text: rereadTexts.shift(), confidence: 0.99 }),
   };
-  const cells = await splitBlock(page, {
-    text,
-    confidence: 0.99,
-    box: { x: 0, y: 0, width, height: PAGE_HEIGHT },
-  });
+  const box = { x: 0, y: 0, width: (marks.length + 2) * ADVANCE, height: ROW_HEIGHT };
+  const cells = await splitBlock(page, { text, confidence, box });
   return cells.map((cell) => cell.text);
 }
 
@@ -42,6 +18,29 @@ it('reads the two sides of a leader separately', async () => {
 
 it('does not split a price at its decimal mark', async () => {
   expect(await splitMarks('##.##', '12.50')).toEqual(['12.50']);
+});
+
+it('keeps a monospaced price in one cell despite the gap at its decimal mark', async () => {
+  expect(await splitMarks('# .##', '3.50', ['3', '50'])).toEqual(['3.50']);
+});
+
+it('keeps a decimal mark that a more confident second reading omits', async () => {
+  expect(await splitMarks('#.##', '2.50', ['250'], 0.86)).toEqual(['2.50']);
+});
+
+it('separates two sizes at a gap narrower than the one between cells', async () => {
+  expect(await splitMarks('#| ##', '2535', ['25', '35'])).toEqual(['25', '35']);
+});
+
+it('reads an uncertain long line again', async () => {
+  const texts = await splitMarks(
+    '#'.repeat(30),
+    'sioin alc uter',
+    ['sirloin, garlic butter 32'],
+    0.7
+  );
+
+  expect(texts).toEqual(['sirloin, garlic butter 32']);
 });
 
 it('keeps a price with a wide thousands space in one cell', async () => {

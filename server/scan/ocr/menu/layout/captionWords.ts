@@ -14,3 +14,9 @@ export const CAPTION_WORDS = [
   'meia inteira taca garrafa nho vua lon kecil sedang besar',
   '小 中 大 並 大盛 小份 中份 大份 小碗 大碗 小杯 中杯 大杯',
 ].flatMap((words) => words.split(' '));
+
+// Patterns of what follows the number in the measure of a serving.
+export const UNIT = '[cdm]?l|k?g|gr|oz|cm|k?cal|pcs?';
+export const COUNTER = '[份个個串杯碗瓶盘盤只隻片人本枚貫皿]';
+/** The usual volumes of drinks in litres, which can have a column of their own without a unit. */
+export const BARE_VOLUME_PATTERN = /^0[.,](?:[1-57]|25|33|75)$/;

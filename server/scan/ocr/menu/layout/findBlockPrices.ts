@@ -1,5 +1,6 @@
 import { findPrices } from '@core/price/findPrices';
 
+import { COUNTER } from './captionWords';
 import { MIN_PRICE_CONFIDENCE } from './layoutSettings';
 import { sliceBox } from './sliceBox';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
@@ -12,6 +13,8 @@ export const PRICE_SUFFIX_PATTERN = new RegExp(
   `^${MISREAD_SYMBOL} ?(?:${SERVING_UNIT}|${NOTE})?$`,
   'u'
 );
+/** In "1份 60", one portion costs 60. */
+const COUNTER_PATTERN = new RegExp(`^ ?${COUNTER}`);
 export const WORD_PATTERN = /\p{L}{2}/u;
 
 /** Returns the numbers of `block` that have a currency symbol or end its line. */
@@ -20,7 +23,9 @@ export function findBlockPrices(block: MenuBlock, currencyCode?: string): MenuPr
   for (const price of findPrices(block.text, currencyCode).reverse()) {
     const suffix = block.text.slice(price.end, prices[0]?.start);
     const isLegibleEnd =
-      block.confidence >= MIN_PRICE_CONFIDENCE && PRICE_SUFFIX_PATTERN.test(suffix);
+      block.confidence >= MIN_PRICE_CONFIDENCE &&
+      PRICE_SUFFIX_PATTERN.test(suffix) &&
+      !COUNTER_PATTERN.test(suffix);
     if (price.amount.eq(0) || (price.currencyCodes.length === 0 && !isLegibleEnd)) continue;
     prices.unshift({
       ...price,

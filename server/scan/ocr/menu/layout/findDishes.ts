@@ -1,3 +1,5 @@
+import { getRight } from '@core/price/boxes';
+
 import { collectParagraph } from './collectParagraph';
 import { groupIntoColumns } from './groupIntoColumns';
 import { groupSizes, type PriceGroup } from './groupSizes';
@@ -47,6 +49,16 @@ export function findDishes(prices: MenuPrice[], lines: MenuLine[]): Dish[] {
         !isDescription(upper)
     );
 
+  /** Small print between a name and its price is a badge or a note, such as "Best seller". */
+  function findNameBeforeBadge(line: MenuLine): MenuLine | undefined {
+    const left = findLeft(line);
+    if (!left || line.glyphHeight >= MIN_TITLE_SCALE * left.glyphHeight) return undefined;
+    const isInOtherColumn = prices.some(
+      ({ box }) => box.x > left.box.x && getRight(box) < line.box.x
+    );
+    return isInOtherColumn ? undefined : left;
+  }
+
   // On some menus each price follows the ingredients or a second language rather than the name.
   const minRowCount = Math.max(MIN_LAYOUT_SHARE * rows.length, MIN_LAYOUT_ROW_COUNT);
   const findUsualName = [findLeft, findLargerTitle].find(
@@ -61,7 +73,7 @@ export function findDishes(prices: MenuPrice[], lines: MenuLine[]): Dish[] {
       );
     }
     const title = isDescription(line) ? findTitle(collectParagraph(line, findAbove)) : undefined;
-    return findUsualName?.(line) ?? title ?? line;
+    return findUsualName?.(line) ?? findNameBeforeBadge(line) ?? title ?? line;
   }
 
   const dishes = rows.flatMap(({ group, line }): Dish[] => {

@@ -1,3 +1,5 @@
+import { medianBy } from 'es-toolkit';
+
 import { isDescription } from './isDescription';
 import {
   MAX_HEADING_LENGTH,
@@ -5,7 +7,6 @@ import {
   MIN_HEADING_SCALE,
   MIN_PLAIN_HEADING_SCALE,
 } from './layoutSettings';
-import { getMedian } from '../../statistics';
 import { findLowerNeighbor, findUpperNeighbor, getVerticalGap } from '../boxGeometry';
 import type { MenuLine } from '../MenuEntry';
 
@@ -14,7 +15,7 @@ import type { MenuLine } from '../MenuEntry';
  * a line of the same size that precedes a dish is a heading too.
  */
 export function findHeadings(lines: MenuLine[], names: MenuLine[]): MenuLine[] {
-  const nameHeight = getMedian(names.map((name) => name.glyphHeight));
+  const nameHeight = medianBy(names, (name) => name.glyphHeight);
   const otherLines = lines.filter((line) => !names.includes(line));
   const linesBeforeDish = otherLines.filter((line) => {
     const lower = findLowerNeighbor(line, lines);

@@ -11,6 +11,7 @@ import { findSizeCaptions } from './findSizeCaptions';
 import { isCaption } from './isCaption';
 import { repairPriceText } from './repairPriceText';
 import { selectPrices } from './selectPrices';
+import { splitDetails } from './splitDetails';
 import { type Boxed, findLowerNeighbor } from '../boxGeometry';
 import type { MenuBlock, MenuEntry, MenuLine } from '../MenuEntry';
 
@@ -44,9 +45,12 @@ export function findMenuEntries(pageBlocks: MenuBlock[], currencyCode?: string):
   for (const dish of dishes) {
     // A section continues at the top of the next column.
     const heading = findSectionHeading(dish, headings) ?? entries.at(-1)?.heading;
-    const details = dish.name ? collectParagraph(dish.name, findDetailBelow) : [];
+    const { name } = dish;
+    const linesBelow = name
+      ? splitDetails(name, collectParagraph(name, findDetailBelow))
+      : { details: [] };
     entries.push(
-      ...listSizes(dish, captions).map((size) => ({ ...size, name: dish.name, heading, details }))
+      ...listSizes(dish, captions).map((size) => ({ ...size, ...linesBelow, name, heading }))
     );
   }
   const sections = uniq(entries.map((entry) => entry.heading));

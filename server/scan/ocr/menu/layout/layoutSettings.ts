@@ -7,6 +7,10 @@ export const MAX_USUAL_PRICE_RATIO = 60;
 /** The same for another notation, where a lost decimal mark is the likelier cause. */
 export const MAX_UNUSUAL_PRICE_RATIO = 15;
 export const MIN_PRICE_COUNT_FOR_MEDIAN = 4;
+/** In a column where this share of the prices has cents, an integer may have lost its decimal mark. */
+export const MIN_DECIMAL_SHARE = 0.3;
+/** How many times larger or smaller than the median of its column a restored price can be. */
+export const MAX_RESTORED_PRICE_RATIO = 3;
 /** Relative to the glyphs of the other prices in its column. */
 export const MIN_PRICE_SCALE = 0.7;
 export const MIN_TRAILING_NUMBER_SHARE = 0.3;

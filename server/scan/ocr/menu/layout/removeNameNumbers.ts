@@ -1,21 +1,28 @@
+import { BARE_VOLUME_PATTERN } from './captionWords';
 import { MIN_TRAILING_NUMBER_SHARE } from './layoutSettings';
 import { findLeftNeighbor, findRightNeighbor, getHorizontalGap } from '../boxGeometry';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
 
-export function isBareInteger({ block, start, end }: MenuPrice): boolean {
-  return /^-?\d+$/.test(block.text.slice(start, end));
+export function isBareInteger({ block, start, end, hasFraction }: MenuPrice): boolean {
+  return !hasFraction && /^-?\d+$/.test(block.text.slice(start, end));
 }
 
-/** Removes item numbers, and the volumes and vintages at the end of names that have a price. */
+/** Removes item numbers, and the volumes and vintages between a name and its price. */
 export function removeNameNumbers(candidates: MenuPrice[], blocks: MenuBlock[]): MenuPrice[] {
   const priceBlocks = new Set<MenuBlock | undefined>(
     candidates.filter((price) => !price.isInline).map((price) => price.block)
   );
+  const precedesPrice = (block: MenuBlock): boolean =>
+    priceBlocks.has(findRightNeighbor(block, blocks));
 
   function endsName({ block, end, isInline, currencyCodes }: MenuPrice): boolean {
     // 块 in "排骨（3块）" counts pieces, although it is also a word for the yuan.
     const lacksSymbol = currencyCodes.length === 0 || /^[)）]/.test(block.text.slice(end));
-    return isInline && lacksSymbol && priceBlocks.has(findRightNeighbor(block, blocks));
+    return isInline && lacksSymbol && precedesPrice(block);
+  }
+
+  function isVolume({ block }: MenuPrice): boolean {
+    return BARE_VOLUME_PATTERN.test(block.text) && precedesPrice(block);
   }
 
   function precedesName(price: MenuPrice): boolean {
@@ -28,7 +35,7 @@ export function removeNameNumbers(candidates: MenuPrice[], blocks: MenuBlock[]):
     );
   }
 
-  const numbers = candidates.filter((price) => !endsName(price));
+  const numbers = candidates.filter((price) => !endsName(price) && !isVolume(price));
   const trailingNumbers = numbers.filter((price) => !precedesName(price));
   // Where nearly every number precedes a name, as on a right-to-left menu, those are the prices.
   return trailingNumbers.length >= MIN_TRAILING_NUMBER_SHARE * numbers.length

@@ -1,6 +1,7 @@
 import { groupBy, maxBy } from 'es-toolkit';
 
-import { isDescription } from './isDescription';
+import { getRatioToMedian } from './getRatioToMedian';
+import { isDescription, startsMidSentence } from './isDescription';
 import {
   MAX_UNUSUAL_PRICE_RATIO,
   MAX_USUAL_PRICE_RATIO,
@@ -9,7 +10,7 @@ import {
   MIN_SENTENCE_WORD_COUNT,
 } from './layoutSettings';
 import { isBareInteger, removeNameNumbers } from './removeNameNumbers';
-import { getMedian } from '../../statistics';
+import { restoreDecimalMarks } from './restoreDecimalMarks';
 import { findLeftNeighbor, getHorizontalGap } from '../boxGeometry';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
 
@@ -31,26 +32,28 @@ function isSentence(block: MenuBlock): boolean {
 /** Rejects house numbers, page numbers and the surcharges inside descriptions. */
 function fitsLayout(price: MenuPrice, usualPrices: MenuPrice[], blocks: MenuBlock[]): boolean {
   if (usualPrices.length > 1 && usualPrices.includes(price)) return true;
-  if (price.isInline) return !isBareInteger(price) && !isSentence(price.block);
-  if (usualPrices.some((usual) => isInColumnOf(price, usual))) return true;
+  const isInColumn = usualPrices.some((usual) => isInColumnOf(price, usual));
+  if (price.isInline) {
+    const followsLongName = isInColumn && !startsMidSentence(price.block.text);
+    return !isBareInteger(price) && (followsLongName || !isSentence(price.block));
+  }
+  if (isInColumn) return true;
   const left = findLeftNeighbor(price.block, blocks);
   return !isBareInteger(price) && !(left && isSentence(left));
 }
 
 function fitsMagnitude(price: MenuPrice, usualPrices: MenuPrice[]): boolean {
   if (usualPrices.length < MIN_PRICE_COUNT_FOR_MEDIAN) return true;
-  const ratio =
-    price.amount.toNumber() / getMedian(usualPrices.map(({ amount }) => amount.toNumber()));
   const isUsualNotation = usualPrices.some((usual) => usual.hasFraction === price.hasFraction);
   return (
-    Math.max(ratio, 1 / ratio) <=
+    getRatioToMedian(price, usualPrices) <=
     (isUsualNotation ? MAX_USUAL_PRICE_RATIO : MAX_UNUSUAL_PRICE_RATIO)
   );
 }
 
 /** Keeps the `candidates` that agree with how this menu prints most of its prices. */
 export function selectPrices(candidates: MenuPrice[], blocks: MenuBlock[]): MenuPrice[] {
-  const prices = removeNameNumbers(candidates, blocks);
+  const prices = restoreDecimalMarks(removeNameNumbers(candidates, blocks));
   const usualPrices =
     maxBy(Object.values(groupBy(prices, getStyle)), (group) => group.length) ?? [];
   return prices.filter(

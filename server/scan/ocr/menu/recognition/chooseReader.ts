@@ -1,4 +1,4 @@
-import { maxBy, partition } from 'es-toolkit';
+import { maxBy, meanBy, partition } from 'es-toolkit';
 
 import type { LineReader } from './createLineReader';
 import {
@@ -17,7 +17,6 @@ import {
 import { scoreReading } from './scoreReading';
 import { tryScript } from './tryScript';
 import type { RecognizedText } from '../../OcrPage';
-import { getMean } from '../../statistics';
 import type { MenuLine } from '../MenuEntry';
 
 export interface CurrencyClues {
@@ -27,12 +26,13 @@ export interface CurrencyClues {
 }
 
 interface LanguageClues extends CurrencyClues {
-  /** Whether a price ends in 円. Nothing else tells names in kanji alone from Chinese. */
-  hasYenKanji: boolean;
+  /** Only the currency tells Japanese names in kanji alone from Chinese ones. */
+  isPricedInYen: boolean;
 }
 
 function scoreReadings(readings: RecognizedText[], { language }: Reader): number {
-  return getMean(readings.map((reading) => scoreReading(reading, language)));
+  if (readings.length === 0) return 0;
+  return meanBy(readings, (reading) => scoreReading(reading, language));
 }
 
 /** Han names decide, even where a longer English name follows each. */
@@ -40,7 +40,7 @@ function scoreFirstPass(
   names: MenuLine[],
   clues: LanguageClues
 ): { reader: Reader; score: number }[] {
-  const hanReader = clues.hasYenKanji ? JAPANESE_READER : CHINESE_READER;
+  const hanReader = clues.isPricedInYen ? JAPANESE_READER : CHINESE_READER;
   const hanNames = names.map((name) => ({ ...name, text: name.text.replace(/\P{sc=Han}/gu, '') }));
   const hanCandidate = { reader: hanReader, score: scoreReadings(hanNames, hanReader) };
   if (hanCandidate.score >= MIN_FINAL_LANGUAGE_SCORE) return [hanCandidate];
@@ -59,7 +59,7 @@ function listTrialReaders(
     SCRIPT_READERS,
     (reader) => reader.currencyCode === (currencyCode ?? currencyHint)
   );
-  const isLegible = getMean(names.map((name) => name.confidence)) >= MIN_KNOWN_SCRIPT_CONFIDENCE;
+  const isLegible = meanBy(names, (name) => name.confidence) >= MIN_KNOWN_SCRIPT_CONFIDENCE;
   return isLegible ? likelyReaders : [...likelyReaders, ...otherReaders];
 }
 

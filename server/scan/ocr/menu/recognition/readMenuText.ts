@@ -5,6 +5,7 @@ import type { LineReader } from './createLineReader';
 import { LATIN_READERS } from './readers';
 import { readLabel } from './readLabel';
 import { readPriceSymbol } from './readPriceSymbol';
+import { removeItemNumbers } from './removeItemNumbers';
 import type { SourceLanguage } from '../../../glossary/sourceLanguages';
 import type { MenuEntry, MenuLine } from '../MenuEntry';
 
@@ -22,11 +23,12 @@ export async function readMenuText(
   clues: CurrencyClues,
   readLine: LineReader
 ): Promise<MenuText> {
-  const names = uniq(compact(entries.map((entry) => entry.name)));
+  const names = uniq(compact(entries.flatMap((entry) => [entry.name, entry.continuation])));
   const headings = uniq(compact(entries.map((entry) => entry.heading)));
   const prices = entries.map((entry) => entry.price);
-  const hasYenKanji = prices.some(({ block }) => block.text.includes('円'));
-  const reader = await chooseReader(names, { ...clues, hasYenKanji }, readLine);
+  const isPricedInYen =
+    clues.currencyCode === 'JPY' || prices.some(({ block }) => block.text.includes('円'));
+  const reader = await chooseReader(names, { ...clues, isPricedInYen }, readLine);
 
   const isLatin = !reader || LATIN_READERS.includes(reader);
   const lacksSymbol = prices.every((price) => price.currencyCodes.length === 0);
@@ -38,5 +40,5 @@ export async function readMenuText(
   const labels = new Map<MenuLine, string>();
   for (const line of [...names, ...headings])
     labels.set(line, await readLabel(line, reader, readLine));
-  return { sourceLanguage: reader?.language, labels, priceSymbol };
+  return { sourceLanguage: reader?.language, labels: removeItemNumbers(labels), priceSymbol };
 }

@@ -29,6 +29,8 @@ export const FIRST_PASS_CONFIDENCE_FACTOR = 0.7;
 export const MIN_UNCHECKED_CONFIDENCE = 0.85;
 /** In glyph heights. */
 export const MAX_HAN_ADVANCE = 1.15;
+/** In line heights. A reading with more ink per character is a fragment of its name. */
+export const MAX_CHARACTER_INK_WIDTH = 1.2;
 /** A name with a lower score is returned as an empty label. */
 export const MIN_LEGIBLE_SCORE = 0.18;
 

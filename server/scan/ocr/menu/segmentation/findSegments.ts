@@ -6,7 +6,7 @@ import { SEGMENT_PADDING } from './segmentationSettings';
 import { padBox } from '../boxGeometry';
 
 /** Returns the boxes of the runs of glyphs that are at least `minGap` glyph heights apart. */
-export function findSegments({ glyphs, dots, glyphHeight }: Glyphs, minGap: number): BoundingBox[] {
+export function findRuns({ glyphs, glyphHeight }: Glyphs, minGap: number): BoundingBox[] {
   const runs: BoundingBox[] = [];
   for (const glyph of glyphs) {
     const run = runs.at(-1);
@@ -14,7 +14,13 @@ export function findSegments({ glyphs, dots, glyphHeight }: Glyphs, minGap: numb
     if (isAdjacent) runs[runs.length - 1] = mergeBoxes([run, glyph]);
     else runs.push(glyph);
   }
-  return runs.map((run) => {
+  return runs;
+}
+
+/** Returns the runs of `ink` with their accents and the padding that a recognizer needs. */
+export function findSegments(ink: Glyphs, minGap: number): BoundingBox[] {
+  const { dots, glyphHeight } = ink;
+  return findRuns(ink, minGap).map((run) => {
     const accents = dots.filter(
       (dot) => dot.x >= run.x && dot.x <= run.x + run.width && dot.width < glyphHeight
     );

@@ -3,9 +3,9 @@ import { containsCenter, getCenterX, getRight, isOnLine, mergeBoxes } from '@cor
 
 import {
   MAX_INTEGER_HEIGHT,
-  MAX_INTEGER_OVERHANG,
   MAX_SMALL_GLYPH_GAP,
   MAX_SMALL_GLYPH_HEIGHT,
+  MAX_SMALL_ROW_HEIGHT,
   MIN_INTEGER_HEIGHT,
   MIN_SMALL_GLYPH_HEIGHT,
 } from './glyphSettings';
@@ -44,7 +44,6 @@ export function findSizeSteps(glyphs: BoundingBox[], textBox: BoundingBox): Size
     (glyph) =>
       glyph.height >= MIN_INTEGER_HEIGHT * textBox.height &&
       glyph.height <= MAX_INTEGER_HEIGHT * textBox.height &&
-      textBox.y - glyph.y <= MAX_INTEGER_OVERHANG * textBox.height &&
       containsCenter(textBox, glyph)
   );
   return largeGlyphs.flatMap((glyph) => {
@@ -52,6 +51,8 @@ export function findSizeSteps(glyphs: BoundingBox[], textBox: BoundingBox): Size
     const lineStart = { ...glyph, x: textBox.x, width: 0 };
     const integerGlyphs = largeGlyphs.filter((other) => getRight(other) <= getRight(glyph));
     const largeBox = mergeBoxes([lineStart, ...integerGlyphs]);
-    return findSmallRows(glyph, glyphs).map((smallBox) => ({ largeBox, smallBox }));
+    return findSmallRows(glyph, glyphs)
+      .filter(({ height }) => height <= MAX_SMALL_ROW_HEIGHT * textBox.height)
+      .map((smallBox) => ({ largeBox, smallBox }));
   });
 }

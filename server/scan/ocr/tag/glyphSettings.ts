@@ -16,8 +16,8 @@ export const MIN_INK_COVERAGES = [0.5, 0.75];
 /** The height of the integer's digits, as a multiple of the block's height. */
 export const MIN_INTEGER_HEIGHT = 0.45;
 export const MAX_INTEGER_HEIGHT = 1.6;
-/** A glyph that extends further above the block is a digit merged with the previous line. */
-export const MAX_INTEGER_OVERHANG = 0.15;
+/** Taller digits are full size, and look small only after a digit that touches other print. */
+export const MAX_SMALL_ROW_HEIGHT = 0.75;
 /** The side of the square before a block of cents that is searched for their integer, likewise. */
 export const MISSED_INTEGER_SIZE = 1.8;
 

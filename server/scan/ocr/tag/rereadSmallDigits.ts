@@ -6,6 +6,7 @@ import { MIN_SMALL_DIGITS_CONFIDENCE } from './glyphSettings';
 import { readSizeSteps, type SizeStepReading } from './readSizeSteps';
 import type { TagPage } from './TagPage';
 
+const CENT_DIGIT_COUNT = 2;
 const INTEGER_PATTERN = /^(.*\d)\W?$/;
 const SMALL_DIGITS_PATTERN = /^\D{0,2}(\d\d0?)(?!\d|%)/;
 /** Marks such as ° and " after the integer are misread small digits, not a suffix. */
@@ -16,7 +17,7 @@ const SEPARATOR_PATTERN = /\d[.,]\d/;
 function correctsMagnitude(firstText: string, integer: string, smallDigits: string): boolean {
   return (
     !SEPARATOR_PATTERN.test(firstText) &&
-    smallDigits.length === 2 &&
+    smallDigits.length === CENT_DIGIT_COUNT &&
     countDigits(integer + smallDigits) >= countDigits(firstText)
   );
 }
@@ -33,11 +34,16 @@ async function readPrice(
   const isCertain = smallText.confidence >= MIN_SMALL_DIGITS_CONFIDENCE;
   if (!integer || !(isCertain || correctsMagnitude(block.text, integer, smallDigits))) return null;
 
+  // A false group of thousands changes the magnitude, so only cents can raise the confidence.
+  const rereadConfidence =
+    smallDigits.length === CENT_DIGIT_COUNT
+      ? Math.min(largeText.confidence, smallText.confidence)
+      : 0;
   const suffix = SUFFIX_PATTERN.exec(block.text)?.[0] ?? '';
   return {
     ...block,
     text: integer + formatSmallDigits(smallDigits) + suffix,
-    confidence: Math.max(block.confidence, largeText.confidence),
+    confidence: Math.max(block.confidence, rereadConfidence),
     box: { ...block.box, width: Math.max(block.box.width, width) },
   };
 }

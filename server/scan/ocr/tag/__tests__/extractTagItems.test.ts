@@ -28,14 +28,13 @@ function createPage({
     blocks: blocks.map((block) => ({ box: PRICE_BOX, confidence: 1, ...block })),
     cropRegion(box) {
       const [width, height] = [Math.round(box.width), Math.round(box.height)];
-      const data = new Uint8Array(width * height * 3).map((_, index) => {
-        const pixelIndex = Math.floor(index / 3);
-        const isInkPixel = isInk(
-          box.x + (pixelIndex % width),
-          box.y + Math.floor(pixelIndex / width)
-        );
-        return isInkPixel ? inkLevel : 255 - inkLevel;
-      });
+      const data = new Uint8Array(width * height * 3).fill(255 - inkLevel);
+      for (let y = 0; y < height; y++) {
+        for (let x = 0; x < width; x++) {
+          const offset = 3 * (y * width + x);
+          if (isInk(box.x + x, box.y + y)) data.fill(inkLevel, offset, offset + 3);
+        }
+      }
       return { data, width, height };
     },
     recognizeLine: async () => ({ text: remainingReadings.shift() ?? '', confidence }),
@@ -140,6 +139,18 @@ describe('extractTagItems', () => {
     const page = createPage({ blocks: [{ text: '5993' }], readings: ['3'] });
 
     expect(await extractAmounts(page)).toEqual([]);
+  });
+
+  it.each([
+    ['90', [59.9]],
+    ['900', []],
+  ])('with the small digits %s, reads an uncertain block as %j', async (smallDigits, expected) => {
+    const page = createPage({
+      blocks: [{ text: '5990', confidence: 0.6 }],
+      readings: [smallDigits, '59'],
+    });
+
+    expect(await extractAmounts(page)).toEqual(expected);
   });
 
   it('omits an uncertain second price', () => {

@@ -1,4 +1,4 @@
-import { getSum } from './statistics';
+import { sum } from 'es-toolkit';
 
 const LEVEL_COUNT = 256;
 
@@ -15,7 +15,7 @@ export interface LevelSplit {
 export function splitLevels(levels: Uint8Array): LevelSplit {
   const counts = Array<number>(LEVEL_COUNT).fill(0);
   for (const level of levels) counts[level] = (counts[level] ?? 0) + 1;
-  const levelSum = getSum(counts.map((count, level) => count * level));
+  const levelSum = sum(counts.map((count, level) => count * level));
 
   let bestSplit = { threshold: -1, darkLevel: 0, lightLevel: 0, darkCount: 0 };
   let bestVariance = 0;

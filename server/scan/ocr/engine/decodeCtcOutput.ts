@@ -1,5 +1,6 @@
+import { mean } from 'es-toolkit';
+
 import type { RecognizedText } from '../OcrPage';
-import { getMean } from '../statistics';
 
 const BLANK_INDEX = 0;
 /** The model is trained mostly on Chinese, so it underrates the spaces between words. */
@@ -26,7 +27,7 @@ export function decodeCtcOutput(probabilities: Float32Array, alphabet: string[])
     }
     previousIndex = index;
   }
-  return { text: text.trim(), confidence: getMean(confidences) };
+  return { text: text.trim(), confidence: confidences.length > 0 ? mean(confidences) : 0 };
 }
 
 function findMostProbable(frame: Float32Array): { index: number; probability: number } {

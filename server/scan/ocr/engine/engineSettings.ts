@@ -28,6 +28,10 @@ export const MAX_REGION_COUNT = 400;
 /** Recognition time is proportional to the input width. A line longer than a price is narrowed. */
 export const MAX_UNCOMPRESSED_ASPECT_RATIO = 4;
 export const LONG_LINE_COMPRESSION = 0.3;
+/** In line heights. The recognizer may drop narrower characters unless their line is widened. */
+export const MIN_CHARACTER_WIDTH = 0.5;
+export const MIN_COMPLETE_CONFIDENCE = 0.93;
+export const CONDENSED_LINE_EXPANSION = 1.6;
 
 /** A region of at least this aspect ratio holds several characters and has a direction. */
 export const MIN_LINE_ELONGATION = 2;

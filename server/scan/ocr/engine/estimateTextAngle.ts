@@ -1,4 +1,5 @@
-import { getMedian, getSum } from '../statistics';
+import { median, sumBy } from 'es-toolkit';
+
 import { MIN_LINE_ELONGATION } from './engineSettings';
 import { getElongation, QUARTER_TURN, type Region } from './geometry';
 
@@ -8,13 +9,14 @@ export function estimateSkew(regions: Region[]): number {
   const votes = selectLines(regions).flatMap((line) =>
     Array<number>(Math.round(getElongation(line))).fill(line.angle)
   );
-  return getMedian(votes);
+  return votes.length > 0 ? median(votes) : 0;
 }
 
 /** Returns the direction of most lines. The text may run either way along it. */
 export function estimateTextAngle(regions: Region[]): number {
-  const verticalExcess = getSum(
-    selectLines(regions).map((line) => Math.sign(line.height - line.width) * getElongation(line))
+  const verticalExcess = sumBy(
+    selectLines(regions),
+    (line) => Math.sign(line.height - line.width) * getElongation(line)
   );
   return estimateSkew(regions) + (verticalExcess > 0 ? QUARTER_TURN : 0);
 }

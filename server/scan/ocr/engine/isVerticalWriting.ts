@@ -1,4 +1,5 @@
-import { getMean } from '../statistics';
+import { meanBy } from 'es-toolkit';
+
 import { MIN_VERTICAL_CJK_SHARE } from './engineSettings';
 import { type Region, rotatePoint } from './geometry';
 import { readLines, type Recognize, type TextLine } from './readLines';
@@ -22,7 +23,7 @@ export async function isVerticalWriting(
 
   const glyphs = columns.map((column) => getFirstGlyph(column.region));
   const measureConfidence = async (angle: number): Promise<number> =>
-    getMean((await readLines(glyphs, angle, recognize)).map((line) => line.confidence));
+    meanBy(await readLines(glyphs, angle, recognize), (line) => line.confidence);
   return (await measureConfidence(pageAngle)) > (await measureConfidence(pageAngle + Math.PI));
 }
 

@@ -1,4 +1,5 @@
-import { getMean } from '../statistics';
+import { meanBy } from 'es-toolkit';
+
 import {
   LEGIBLE_TEXT_LENGTH,
   LEGIBILITY_EXPONENT,
@@ -54,10 +55,9 @@ async function isUpsideDown(
 
 /** From 0 to 1. Inverted text yields a few characters of medium confidence, which count little. */
 function measureLegibility(lines: TextLine[]): number {
-  return getMean(
-    lines.map(
-      ({ text, confidence }) =>
-        Math.min(text.length / LEGIBLE_TEXT_LENGTH, 1) * confidence ** LEGIBILITY_EXPONENT
-    )
+  return meanBy(
+    lines,
+    ({ text, confidence }) =>
+      Math.min(text.length / LEGIBLE_TEXT_LENGTH, 1) * confidence ** LEGIBILITY_EXPONENT
   );
 }

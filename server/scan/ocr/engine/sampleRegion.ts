@@ -39,13 +39,21 @@ function writePixel(
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
     const upperIndex = (top * width + left) * CHANNEL_COUNT + channel;
     const lowerIndex = upperIndex + width * CHANNEL_COUNT;
-    const upper = interpolate(data[upperIndex], data[upperIndex + CHANNEL_COUNT], clampedX - left);
-    const lower = interpolate(data[lowerIndex], data[lowerIndex + CHANNEL_COUNT], clampedX - left);
-    output[outputIndex + channel] = interpolate(upper, lower, clampedY - top) + 0.5;
+    const upper = interpolateLevel(
+      data[upperIndex],
+      data[upperIndex + CHANNEL_COUNT],
+      clampedX - left
+    );
+    const lower = interpolateLevel(
+      data[lowerIndex],
+      data[lowerIndex + CHANNEL_COUNT],
+      clampedX - left
+    );
+    output[outputIndex + channel] = interpolateLevel(upper, lower, clampedY - top) + 0.5;
   }
 }
 
 /** A value past the last row or column is `undefined` and has the weight 0. */
-function interpolate(start = 0, end = 0, fraction: number): number {
+function interpolateLevel(start = 0, end = 0, fraction: number): number {
   return start + (end - start) * fraction;
 }

@@ -1,4 +1,6 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy, maxBy, uniqWith } from 'es-toolkit';
+
+import { containsCenter } from '@core/price/boxes';
 
 import { getRatioToMedian } from './getRatioToMedian';
 import { isDescription, startsMidSentence } from './isDescription';
@@ -13,6 +15,14 @@ import { isBareInteger, removeNameNumbers } from './removeNameNumbers';
 import { restoreDecimalMarks } from './restoreDecimalMarks';
 import { findLeftNeighbor, getHorizontalGap } from '../boxGeometry';
 import type { MenuBlock, MenuPrice } from '../MenuEntry';
+
+/** The passes of the detector can each return the same printed price. */
+function isDuplicate(first: MenuPrice, second: MenuPrice): boolean {
+  return (
+    first.amount.eq(second.amount) &&
+    (containsCenter(first.box, second.box) || containsCenter(second.box, first.box))
+  );
+}
 
 function getStyle(price: MenuPrice): string {
   return [isBareInteger(price), price.hasFraction, price.isInline].join();
@@ -53,7 +63,8 @@ function fitsMagnitude(price: MenuPrice, usualPrices: MenuPrice[]): boolean {
 
 /** Keeps the `candidates` that agree with how this menu prints most of its prices. */
 export function selectPrices(candidates: MenuPrice[], blocks: MenuBlock[]): MenuPrice[] {
-  const prices = restoreDecimalMarks(removeNameNumbers(candidates, blocks));
+  const distinctCandidates = uniqWith(candidates, isDuplicate);
+  const prices = restoreDecimalMarks(removeNameNumbers(distinctCandidates, blocks));
   const usualPrices =
     maxBy(Object.values(groupBy(prices, getStyle)), (group) => group.length) ?? [];
   return prices.filter(

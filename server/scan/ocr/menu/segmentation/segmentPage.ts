@@ -1,7 +1,6 @@
 import { identity, partition, sumBy } from 'es-toolkit';
 
 import type { BoundingBox } from '@core/api/scan';
-import { containsCenter } from '@core/price/boxes';
 
 import { rotateBox, rotatePage, unrotateBox } from './rotatePage';
 import {
@@ -25,24 +24,13 @@ function isTexture({ box, glyphHeight, confidence }: MenuBlock): boolean {
   return confidence < MIN_LEGIBLE_CONFIDENCE && box.height > MAX_LINE_HEIGHT * glyphHeight;
 }
 
-/** The detector's passes can each return the same text, which would list its price twice. */
-function isDuplicate(cell: MenuBlock, cells: MenuBlock[]): boolean {
-  return cells.some(
-    (other) =>
-      other.confidence > cell.confidence &&
-      containsCenter(other.box, cell.box) &&
-      containsCenter(cell.box, other.box)
-  );
-}
-
 async function splitBlocks(page: MenuPage): Promise<MenuBlock[]> {
   const cells: MenuBlock[] = [];
   for (const block of page.blocks) {
     const isStack = block.box.height > MIN_STACK_ELONGATION * block.box.width;
     cells.push(...(await (isStack ? splitStack(page, block) : splitBlock(page, block))));
   }
-  const lines = cells.filter((cell) => !isTexture(cell));
-  return lines.filter((line) => !isDuplicate(line, lines));
+  return cells.filter((cell) => !isTexture(cell));
 }
 
 /** Returns `page` with one block per cell, and with each dish and its price in a row. */

@@ -1,5 +1,6 @@
 import { sum } from 'es-toolkit';
 
+import { TOTAL_ROLES } from '../receipt/lineRoles';
 import { isPriced, type LineRole, type PricedLine, type ReceiptLine } from '../receipt/ReceiptLine';
 import { DATE_PATTERN, TIME_PATTERN } from '../receipt/timestampPatterns';
 import { isLargestSoFar } from '../receipt/totals/isLargestSoFar';
@@ -23,10 +24,12 @@ export function isReceipt(lines: ReceiptLine[], priceHeights: number[]): boolean
   const score = weighEvidence(settings.RECEIPT_EVIDENCE_WEIGHTS, {
     totalKeyword: pricedLines.some(hasTotalKeyword),
     plausibleTotal: possibleTotals.some(hasTotalKeyword),
+    subtotalAndTotal: hasRole('subtotal') && hasRole(...TOTAL_ROLES),
     itemSum: sumLines.length > 0,
     paidTotal: possibleTotals.some(({ price }) => isPaidInCash(price.amount, pricedLines)),
     taxLine: hasRole('tax'),
     paymentLine: hasRole('cash', 'card', 'change'),
+    zeroAmount: pricedLines.some(({ price }) => price.amount === 0),
     documentKeyword: lines.some(({ keywordKinds }) => keywordKinds.has('document')),
     date: hasDate,
     timestamp: hasDate && countLines(TIME_PATTERN) > 0,
@@ -49,12 +52,15 @@ function canBeTotal(line: PricedLine, lines: PricedLine[]): boolean {
     .filter(({ role, price }) => role === 'unlabelled' && (line.price.isBare || !price.isBare))
     .map(({ price }) => price.amount)
     .filter((amount) => amount < line.price.amount);
-  const largerLines = lines
-    .filter(({ price }) => price.isBare === line.price.isBare && price.amount > line.price.amount)
-    .filter(({ price }) => price.amount < settings.MAX_LARGER_AMOUNT_RATIO * line.price.amount);
+  const amountLines = lines.filter(
+    ({ price }) => price.amount < settings.MAX_LARGER_AMOUNT_RATIO * line.price.amount
+  );
+  const largerLines = amountLines.filter(
+    ({ price }) => price.isBare === line.price.isBare && price.amount > line.price.amount
+  );
   return (
     line !== lines[0] &&
-    isLargestSoFar(line, lines) &&
+    isLargestSoFar(line, line.price.isBare ? lines : amountLines) &&
     largerLines.length <= settings.MAX_LARGER_AMOUNT_COUNT &&
     sum(smallerAmounts) <= settings.MAX_ITEM_SUM_RATIO * line.price.amount
   );

@@ -2,15 +2,17 @@
 export const RECEIPT_EVIDENCE_WEIGHTS = {
   totalKeyword: 1,
   plausibleTotal: 2,
+  subtotalAndTotal: 2,
   itemSum: 1,
   paidTotal: 2,
   taxLine: 1,
   paymentLine: 1,
+  zeroAmount: 1,
   documentKeyword: 1,
   date: 0.5,
-  timestamp: 1.5,
+  timestamp: 2.5,
   serialNumbers: 1,
-  dominantPrice: -1,
+  dominantPrice: -2,
   priceList: -1,
 };
 export const MIN_RECEIPT_SCORE = 3;

@@ -23,3 +23,8 @@ export function getSignedAmount({ role, price }: PricedLine): number {
 export function restoreCents(digits: number): number {
   return digits / 100;
 }
+
+/** Removes a first digit that may be a misread currency symbol. No symbol resembles a 1. */
+export function removeSymbolDigit(amount: number): number {
+  return Number(String(amount).replace(/^[2-9](?=[1-9]|0\.)/, ''));
+}

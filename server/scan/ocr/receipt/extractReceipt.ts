@@ -3,6 +3,7 @@ import type { ScanResponse } from '@core/api/scan';
 import { findItemCandidates } from './items/findItemCandidates';
 import { labelItems } from './items/labelItems';
 import { reconcileItems } from './items/reconcileItems';
+import { removeLeadingCodes } from './items/removeLeadingCodes';
 import { restoreDroppedSeparators } from './lines/restoreDroppedSeparators';
 import { isPriced, type PricedLine, type ReceiptLine } from './ReceiptLine';
 import { correctMisreadSums } from './totals/correctMisreadSums';
@@ -17,7 +18,7 @@ type Receipt = Pick<ScanResponse, 'items' | 'totals'>;
 
 /** Boxes are in page pixels. */
 export function extractReceipt(printedLines: ReceiptLine[], currencyCode?: string): Receipt {
-  const lines = correctMisreadSums(printedLines);
+  const lines = correctMisreadSums(removeLeadingCodes(printedLines));
   const totalLine = findTotalLine(lines.filter(isPriced), currencyCode);
   if (totalLine) {
     return itemizeTotal(

@@ -23,7 +23,10 @@ export const TOTAL_EVIDENCE_WEIGHTS = {
   repetition: 1,
   secondRepetition: 1,
   foreignCurrency: -4,
+  tenderedCash: -6,
+  intermediateSum: -4,
   bareNumber: -1,
+  countBelowItem: -3,
   largestSoFar: 0.5,
   fractionOfSum: -5,
   fractionOfItem: -5,
@@ -34,6 +37,8 @@ export const MIN_TOTAL_SCORE = 2;
 export const MAX_TOTAL_RATIO = 5;
 /** How many priced lines may separate a sum from the total that supersedes it. */
 export const MAX_ADJUSTMENT_COUNT = 6;
+/** The smallest coins to which a total is rounded. */
+export const CASH_ROUNDING_STEPS = [0.05, 0.1, 0.5, 1];
 
 /** Relative to the total. The highest VAT rate is 27% of the net amount. */
 export const MAX_TAX_SHARE = 0.25;
@@ -48,6 +53,8 @@ export const MAX_TAX_TABLE_ROW_COUNT = 5;
 /** How far an item's price may end from the right edge of the price column, in line heights. */
 export const MAX_PRICE_COLUMN_OFFSET = 2.5;
 export const MIN_NAME_LETTER_COUNT = 2;
+/** With this many zero-padded numbers before its names, a receipt has a column of codes. */
+export const MIN_PADDED_CODE_COUNT = 3;
 /** A larger number before a name is the dish's number on the menu. */
 export const MAX_UNMARKED_QUANTITY = 20;
 /** A "total" below this share of the bill is part of a product's name. */

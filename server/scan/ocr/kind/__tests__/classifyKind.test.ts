@@ -11,6 +11,8 @@ const createBlock = (text: string, box: object) => ({
 it.each([
   ['a total of its items', 'Tea|4.00; Bun|3.00; Total|7.00'],
   ['one item and a payment', 'Tea|4.00; Summe|4.00; Bar|5.00'],
+  ['a subtotal and a total below a misread item', 'Tea|94.00; Subtotal|4.00; Total|4.00'],
+  ['a phone number that reads as an amount', 'Tel 902.520.52; Tea|4.00; Total|4.00'],
   ['illegible labels and a cash payment', '#|68.00; #|29.00; #|97.00; #|500.00; #|403.00'],
   ['illegible labels and a timestamp', '055-772-0944; 2027-01-09 12:04; #|2,000; 63709696'],
 ])('classifies a page with %s as a receipt', (_, rows) => {

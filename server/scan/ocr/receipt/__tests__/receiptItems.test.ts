@@ -32,6 +32,24 @@ describe('items', () => {
     ]);
   });
 
+  it('removes a pound sign that is read as a digit', () => {
+    expect(extractReceiptRows('Milk|22.00; Eggs|23.10; Total|5.10; Visa|5.10').items).toEqual([
+      ['Milk', 2],
+      ['Eggs', 3.1],
+    ]);
+  });
+
+  it('lists the items below a card slip', () => {
+    expect(extractReceiptRows('Amount|7.00; Tea|4.00; Bun|3.00; Visa|7.00').items).toEqual([
+      ['Tea', 4],
+      ['Bun', 3],
+    ]);
+  });
+
+  it('does not list the subtotal in place of illegible items', () => {
+    expect(extractReceiptRows('Tea; Subtotal|10.00; Tax|0.80; Total|10.80').items).toEqual([]);
+  });
+
   it('keeps a misread item as it is read', () => {
     expect(extractReceiptRows('Tea|3.90; Bun|8.88; Total|12.70').items).toEqual([
       ['Tea', 3.9],
@@ -64,6 +82,7 @@ describe('quantities', () => {
     '2 x 4.50; Espresso|9.00',
     'Espresso|9.00; 2 x 4.50',
     'Espresso; 2 x 4.50|9.00',
+    'Espresso; 2 Ea. @ 4.50 TF|9.00',
     '2 x 4.50|9.00; Espresso',
     '4006381333931 Espresso|2|4.50|9.00',
   ])('labels "%s" with its quantity', (rows) => {
@@ -74,6 +93,14 @@ describe('quantities', () => {
     expect(extractReceiptRows('Bananen|1,50; 0,754 kg x 1,99 EUR/kg; Summe|1,50').items).toEqual([
       ['0.754 × Bananen', 1.5],
     ]);
+  });
+
+  it('does not read department codes as quantities', () => {
+    const rows = '05 x Ham|2.19; 04 x Tuna|3.91; 02 x Kale|1.99; 10 x Jelly|1.30; Total|9.39';
+
+    const labels = extractReceiptRows(rows).items.map(([label]) => label);
+
+    expect(labels).toEqual(['Ham', 'Tuna', 'Kale', 'Jelly']);
   });
 
   it('keeps the menu number of a dish', () => {

@@ -32,6 +32,33 @@ describe('total', () => {
       500,
     ],
     ['rounded to whole units', 'Pivo|58,30; Gulas|159,40; Celkem|217,70; K uhrade|218', 218],
+    [
+      'rounded without a rounding line',
+      'Tea|4.00; Bun|3.98; Total|7.98; Total after rounding|8.00',
+      8,
+    ],
+    [
+      'above a total of the payments',
+      'Tea|4.00; Bun|3.00; ###|7.00; Cash|10.00; Total|10.00; Change|3.00',
+      7,
+    ],
+    [
+      'after a tax without an amount',
+      'Tea|4.00; Bun|6.00; Subtotal|10.00; GST; VAT|1.25; Total|11.83',
+      11.83,
+    ],
+    [
+      'above a smaller sum that follows its card payment',
+      'Cola|9.00; Pant|2.00; Sum|11.00; Bank|11.00; 0%|2.00; Grunnlag|9.00',
+      11,
+    ],
+    ['after two items of one price and a free one', '#|13.00; #|13.00; #|0.00; #|26.00', 26],
+    ['among unit prices, without a legible label', 'Tea 2.00; |4.00; Bun 1.50; |3.00; ###|7.00', 7],
+    [
+      'whose labels are one row too low',
+      'Tea|60.00; Bun|40.00; |100.00; Total|7.00; VAT|107.00',
+      107,
+    ],
   ])('finds the total %s', (_, receipt, expected) => {
     expect(extractReceiptRows(receipt).total).toBe(expected);
   });
@@ -76,6 +103,10 @@ describe('total', () => {
     );
   });
 
+  it('keeps a total whose symbol is misread once as a foreign one', () => {
+    expect(extractReceiptRows('Leite|6,69; #|RS 19,67; #|19,67; #|19,67', 'BRL').total).toBe(19.67);
+  });
+
   it('reads three decimals in dinars', () => {
     expect(extractReceiptRows('Tea|0.750; Rice|4.000; Total|4.750', 'KWD').total).toBe(4.75);
   });
@@ -84,6 +115,8 @@ describe('total', () => {
     ['is cut off', 'Tea|4.00; Bun|3.50; Soup|6.20'],
     ['is far above the other amounts', 'Tea|4.00; Bun|3.50; Total|819'],
     ['is far below the other amounts', 'Fish|400.00; Wine|350.00; Total|52.50'],
+    ['is cut off below the tax', 'Tea|4.00; Bun|6.00; Subtotal|10.00; Tax|0.80'],
+    ['is a count of the items', 'Tea|6.69; Bun|5.99; Total itenz|2'],
   ])('returns no total when it %s', (_, receipt) => {
     expect(extractReceiptRows(receipt).total).toBeNull();
   });
@@ -123,6 +156,7 @@ describe('tax', () => {
       1,
     ],
     ['a line that ends with its base', 'Tee|11,90; Summe|11,90; MwSt 19%|1,90|aus|11,90', 1.9],
+    ['a printed rate of the total', 'Dal|528.00; ### 12.5%|66.00; Total|594.00', 66],
     ['a sentence', 'Pie|11.00; Total|11.00; Total includes GST of|1.00', 1],
     ['an unknown abbreviation', 'Ale|22.20; Subtotal|22.20; GST|1.11; PLT|0.70; Total|24.01', 1.81],
     ['a line with a mangled rate', 'Tea|24.95; TAX(8.05%):|2.01; TOTAL|26.96', 2.01],

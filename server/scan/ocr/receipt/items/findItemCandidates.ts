@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import { getSignedAmount } from '../arithmetic';
 import { ADJUSTMENT_ROLES, SUM_ROLES } from '../lineRoles';
 import { isPriced, type LineRole, type PricedLine, type ReceiptLine } from '../ReceiptLine';
@@ -38,7 +40,7 @@ export function findItemCandidates(lines: ReceiptLine[], totalLine?: PricedLine)
     return index <= (lastItem?.index ?? -1);
   }
 
-  return billLines.map((line) => ({
+  return difference(billLines, sumLines).map((line) => ({
     line,
     amount: getSignedAmount(line),
     isLikely: isLikelyItem(line),

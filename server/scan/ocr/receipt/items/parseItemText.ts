@@ -14,7 +14,7 @@ export interface ItemText {
 }
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,3})?`;
-const UNIT = '(?:kg|lb|ks|szt|stk?|pcs?|ea|und?|vnt|tk|kpl|db|[个個点份瓶杯碗件位])';
+const UNIT = '(?:kg|lbs?|ks|szt|stk?|pcs?|ea|und?|vnt|tk|kpl|db|[个個点份瓶杯碗件位])';
 const TIMES = '[x×*@]';
 const CURRENCY = '(?:[$¥€£]|rm|rp|rs|kr|eur|chf)';
 const UNIT_PRICE = String.raw`${CURRENCY}? ?\d+[.,]\d\d(?!\d? ?[cm]?l)`;
@@ -36,11 +36,18 @@ const NUMERIC_WORD_PATTERN = new RegExp(
   'i'
 );
 const ARTICLE_CODE_PATTERN = /(?<=^| )#?\d{5,}[a-z]{0,2}(?= |$)|^\d{6,}/gi;
+/** US tills mark a price as taxable, non-taxable, food, both or weighed. */
+const TAX_CLASS_PATTERN = /(?<=\d[.,]\d\d) [BFNTW]{1,2}$/;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.:*#=-]+|[\s.,:*#=@(-]+$/g;
 
 /** Splits the text beside a line total of `amount` into the product's name and its quantity. */
 export function parseItemText(text: string, amount: number): ItemText {
-  const words = [MULTIPLICATION_PATTERN, MARKED_QUANTITY_PATTERN, ARTICLE_CODE_PATTERN]
+  const words = [
+    TAX_CLASS_PATTERN,
+    MULTIPLICATION_PATTERN,
+    MARKED_QUANTITY_PATTERN,
+    ARTICLE_CODE_PATTERN,
+  ]
     .reduce((remainder, pattern) => remainder.replace(pattern, ''), text)
     .split(' ')
     .filter(Boolean);

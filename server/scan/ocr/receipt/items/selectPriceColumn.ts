@@ -2,8 +2,9 @@ import { compact, medianBy } from 'es-toolkit';
 
 import { getRight } from '@core/price/boxes';
 
+import { isInColumn } from '../isInColumn';
 import { isPriced, type PricedLine, type ReceiptLine } from '../ReceiptLine';
-import { MAX_PRICE_COLUMN_OFFSET, MAX_TOTAL_RATIO, MIN_BARE_ITEM_SHARE } from '../receiptSettings';
+import { MAX_TOTAL_RATIO, MIN_BARE_ITEM_SHARE } from '../receiptSettings';
 import { DATE_PATTERN, TIME_PATTERN } from '../timestampPatterns';
 import { isUnitPriceLine } from './parseItemText';
 
@@ -25,10 +26,7 @@ export function selectPriceColumn(billLines: ReceiptLine[], totalLine?: PricedLi
   const middleIndex = lines[Math.floor((lines.length - 1) / 2)]?.index ?? 0;
   const headerIndex = billLines.slice(0, middleIndex + 1).findLastIndex(isHeaderLine);
   const columnRight = medianBy(compact([...lines, totalLine]), ({ price }) => getRight(price.box));
-  return lines.filter(
-    ({ index, price: { box } }) =>
-      index > headerIndex && columnRight - getRight(box) <= MAX_PRICE_COLUMN_OFFSET * box.height
-  );
+  return lines.filter((line) => line.index > headerIndex && isInColumn(line, columnRight));
 }
 
 export function isHeaderLine({ text, keywordKinds, amounts }: ReceiptLine): boolean {

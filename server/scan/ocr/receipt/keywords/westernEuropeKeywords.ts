@@ -14,7 +14,7 @@ export const WESTERN_EUROPE_KEYWORDS: Record<string, KeywordSet> = {
     discount: 'discount, disc, coupon, voucher, markdown',
     cash: 'cash, tendered, tender, tend, paid, received, payment',
     card: 'card, visa, master, amex, debit, credit, maestro, eftpos, contactless, discover, upi',
-    change: 'change, cash back',
+    change: 'change, cash back, repaid',
     count: 'total qty, total quantity, total item, item count, items sold, no of items, items',
     note: 'you saved, savings, total saving, you save, points, suggested, suggestion, tip guide, exchange rate, remaining, regular price, reg price',
     column: 'qty, quantity, description, price, item',

@@ -16,7 +16,8 @@ interface RowPrice extends PrintedPrice {
   isBare: boolean;
 }
 
-const BARE_NUMBER_PATTERN = /^\d+$/;
+/** A single letter is more often part of a word or a code than a currency symbol. */
+const BARE_NUMBER_PATTERN = /^(?:[a-z] ?)?\d+(?: ?[a-z])?$/i;
 
 export function readReceiptLine(
   row: OcrBlock[],

@@ -1,4 +1,4 @@
-import { restoreCents } from '../arithmetic';
+import { removeSymbolDigit, restoreCents } from '../arithmetic';
 import { SUM_ROLES } from '../lineRoles';
 import { isPriced, type PricedLine, type ReceiptLine, replaceAmount } from '../ReceiptLine';
 import { isPaidInCash } from './isPaidInCash';
@@ -31,10 +31,8 @@ export function correctMisreadSums(lines: ReceiptLine[]): ReceiptLine[] {
 }
 
 function listCorrections({ price: { amount, hasFraction, currencyCodes } }: PricedLine): number[] {
-  // No symbol resembles a 1.
-  const withoutSymbol = Number(String(amount).replace(/^[2-9](?=[1-9])/, ''));
   return [
     ...(hasFraction ? [] : [restoreCents(amount)]),
-    ...(currencyCodes.length > 0 ? [] : [withoutSymbol]),
+    ...(currencyCodes.length > 0 ? [] : [removeSymbolDigit(amount)]),
   ];
 }

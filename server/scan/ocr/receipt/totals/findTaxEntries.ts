@@ -32,7 +32,7 @@ export function findTaxEntries(lines: ReceiptLine[], { price: total }: PricedLin
   });
 }
 
-/** Finds the column that is the gross less the net amount, or the printed rate of either. */
+/** Finds the amount that is the gross less the net, or the printed rate of those or of `total`. */
 function findComputedTax({ text, amounts, role }: ReceiptLine, total: number): number | undefined {
   if (NON_TAX_ROLES.includes(role)) return undefined;
   const percentages = (text.match(PERCENTAGE_PATTERN) ?? []).map((rate) =>
@@ -45,6 +45,7 @@ function findComputedTax({ text, amounts, role }: ReceiptLine, total: number): n
     const bases = amounts.filter(
       (base) => tax > 0 && base <= total && tax <= MAX_TAX_SHARE * (base + tax)
     );
+    if (percentages.some((rate) => isTaxAtRate(tax, total - tax, rate))) return true;
     return bases.some(
       (base) =>
         bases.some((gross) => isSameAmount(base + tax, gross)) ||

@@ -9,10 +9,9 @@ export function isPaidInCash(amount: number, lines: PricedLine[]): boolean {
 
     const change = lines[index + 1];
     if (!change || !isSameAmount(cash.amount - Math.abs(change.price.amount), amount)) return false;
-    return (
-      role === 'cash' ||
-      change.role === 'change' ||
-      (followsAmount && role === 'unlabelled' && change.role === 'unlabelled')
-    );
+    if (role === 'cash' || change.role === 'change') return true;
+    // Two items of one price and a free one would pass for an exact payment.
+    const isUnlabelled = role === 'unlabelled' && change.role === 'unlabelled';
+    return isUnlabelled && followsAmount && change.price.amount !== 0;
   });
 }

@@ -1,4 +1,7 @@
+import { getRight } from '@core/price/boxes';
+
 import { getSignedAmount, isSameAmount } from '../arithmetic';
+import { isInColumn } from '../isInColumn';
 import { SUM_ROLES } from '../lineRoles';
 import type { PricedLine } from '../ReceiptLine';
 
@@ -9,7 +12,10 @@ export function isSumOfPrecedingLines(line: PricedLine, lines: PricedLine[]): bo
     .filter(({ price }) => !(price.isBare && line.price.hasFraction));
   const withoutSums = addends.filter(({ role }) => !SUM_ROLES.includes(role));
   const withoutTaxes = withoutSums.filter(({ role }) => role !== 'tax');
-  return [addends, withoutSums, withoutTaxes].some((run) => {
+  const withoutUnitPrices = withoutSums.filter((addend) =>
+    isInColumn(addend, getRight(line.price.box))
+  );
+  return [addends, withoutSums, withoutTaxes, withoutUnitPrices].some((run) => {
     let sum = 0;
     return run.toReversed().some((addend, index) => {
       sum += getSignedAmount(addend);

@@ -1,10 +1,10 @@
 import { createPrintedRows } from './createPrintedRows';
 import { extractReceipt } from '../../server/scan/ocr/receipt/extractReceipt';
-import { readReceiptLines } from '../../server/scan/ocr/receipt/lines/readReceiptLines';
+import { readAlignedLines } from '../../server/scan/ocr/receipt/lines/readAlignedLines';
 
 /** `;` separates the rows of `receipt`. Each item is returned as `[label, amount]`. */
 export function extractReceiptRows(receipt: string, currencyCode?: string) {
-  const lines = readReceiptLines(createPrintedRows(receipt.split(';')), currencyCode);
+  const lines = readAlignedLines(createPrintedRows(receipt.split(';')), currencyCode);
   const { items, totals } = extractReceipt(lines, currencyCode);
   return { ...totals, items: items.map(({ label, amount }) => [label, amount]) };
 }

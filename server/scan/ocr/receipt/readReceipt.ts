@@ -1,7 +1,7 @@
 import type { ScanResponse } from '@core/api/scan';
 
 import { extractReceipt } from './extractReceipt';
-import { readReceiptLines } from './lines/readReceiptLines';
+import { readAlignedLines } from './lines/readAlignedLines';
 import { rereadLabels } from './lines/rereadLabels';
 import { detectCurrency } from '../currency/detectCurrency';
 import { createLineReader } from '../menu/recognition/createLineReader';
@@ -16,7 +16,7 @@ export async function readReceipt(
   recognizer: LineRecognizer
 ): Promise<Pick<ScanResponse, 'items' | 'totals' | 'sourceCurrency'>> {
   const readLine = createLineReader(page, recognizer, AbortSignal.timeout(SECOND_PASS_TIMEOUT_MS));
-  const firstPassLines = readReceiptLines(page.blocks, currencyCode);
+  const firstPassLines = readAlignedLines(page.blocks, currencyCode);
   const lines = await rereadLabels(firstPassLines, readLine, currencyCode);
   const labelBlocks = lines.flatMap((line) => line.labelBlocks);
   const sourceCurrency = currencyCode ?? detectCurrency(labelBlocks, currencyHint);

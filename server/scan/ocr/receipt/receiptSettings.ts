@@ -4,6 +4,8 @@ export const MAX_TAX_RATE = 27;
 /** In line heights. */
 export const MAX_CHARACTER_WIDTH = 0.7;
 export const GLYPH_HEIGHT = 0.75;
+/** In line heights. How far curled paper moves the right edge of a receipt against the left. */
+export const CURL_OFFSETS = [-1, 1];
 
 /** Below this confidence, text is typically another script read as Latin lookalikes. */
 export const MIN_LEGIBLE_CONFIDENCE = 0.8;
@@ -28,11 +30,14 @@ export const TOTAL_EVIDENCE_WEIGHTS = {
   bareNumber: -1,
   countBelowItem: -3,
   largestSoFar: 0.5,
+  exceededWithoutKeyword: -3,
   fractionOfSum: -5,
   fractionOfItem: -5,
   multipleOfBill: -5,
 };
 export const MIN_TOTAL_SCORE = 2;
+/** A total reaches this score when both its keyword and the arithmetic support it. */
+export const CONFIRMED_TOTAL_SCORE = 8;
 /** A total this many times the sum of all other amounts has gained a digit or lost a separator. */
 export const MAX_TOTAL_RATIO = 5;
 /** How many priced lines may separate a sum from the total that supersedes it. */

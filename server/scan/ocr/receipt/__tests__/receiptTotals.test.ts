@@ -116,6 +116,8 @@ describe('total', () => {
     ['is far above the other amounts', 'Tea|4.00; Bun|3.50; Total|819'],
     ['is far below the other amounts', 'Fish|400.00; Wine|350.00; Total|52.50'],
     ['is cut off below the tax', 'Tea|4.00; Bun|6.00; Subtotal|10.00; Tax|0.80'],
+    ['is illegible below repeated items', 'Tea|4.00; Tea|4.00; Tea|4.00; Bun|3.50; ###|16.90'],
+    ['is illegible below items that resemble a payment', '#|3.00; #|8.00; #|5.00; #|17.90'],
     ['is a count of the items', 'Tea|6.69; Bun|5.99; Total itenz|2'],
   ])('returns no total when it %s', (_, receipt) => {
     expect(extractReceiptRows(receipt).total).toBeNull();

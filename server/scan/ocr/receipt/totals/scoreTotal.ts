@@ -5,6 +5,7 @@ import { isSameAmount } from '../arithmetic';
 import { AFTER_SUBTOTAL_ROLES, SUM_ROLES, TOTAL_ROLES } from '../lineRoles';
 import type { LineRole, PricedLine } from '../ReceiptLine';
 import { MAX_TAX_SHARE, MAX_TOTAL_RATIO, TOTAL_EVIDENCE_WEIGHTS } from '../receiptSettings';
+import { isExceededLater } from './isExceededLater';
 import { isLargestSoFar } from './isLargestSoFar';
 import { isPaidInCash } from './isPaidInCash';
 import { isSumOfPrecedingLines } from './isSumOfPrecedingLines';
@@ -39,6 +40,10 @@ export function scoreTotal(amount: number, lines: PricedLine[], currencyCode?: s
     bareNumber: isBare,
     countBelowItem: isBare && !isConfirmed && itemLines.some(({ price }) => price.amount > amount),
     largestSoFar: isLargest,
+    exceededWithoutKeyword:
+      !isCash &&
+      !hasRole([...SUM_ROLES, 'card']) &&
+      matches.every((line) => isExceededLater(line, billLines)),
     fractionOfSum: !isCash && !(isConfirmed && isLargest) && isFarBelow(amount, sumLines),
     fractionOfItem: !isConfirmed && isFarBelow(amount, itemLines),
     multipleOfBill:

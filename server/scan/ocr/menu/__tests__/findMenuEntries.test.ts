@@ -55,6 +55,19 @@ describe('names', () => {
     expect(formatEntries(entries)).toEqual(['Soup=4.5', '=6']);
   });
 
+  it('does not take the heading for the undetected name of the first row', () => {
+    const entries = findEntries(
+      '#Lunch specials',
+      '          6',
+      'Soup      4',
+      'Salad     6',
+      'Steak     9',
+      'Trout     8'
+    );
+
+    expect(formatEntries(entries)).toContain('=6');
+  });
+
   it('skips a badge in small print between a name and its price', () => {
     const entries = findEntries('#Latte      Best seller     4.50');
 

@@ -64,10 +64,13 @@ export function findDishes(prices: MenuPrice[], lines: MenuLine[]): Dish[] {
   const findUsualName = [findLeft, findLargerTitle].find(
     (findLine) => rows.filter(({ line }) => line && findLine(line)).length >= minRowCount
   );
+  // Where few prices have only a line above them, that line is a heading and the name is undetected.
+  const hasNamesOnLeft =
+    rows.filter(({ group, line }) => line ?? !findAbove(group)).length >= minRowCount;
 
   function findName(group: Boxed, line?: MenuLine): MenuLine | undefined {
     if (!line) {
-      const paragraph = collectParagraph(group, findAbove, MAX_PRICE_GAP);
+      const paragraph = hasNamesOnLeft ? [] : collectParagraph(group, findAbove, MAX_PRICE_GAP);
       return (
         findTitle(paragraph) ?? paragraph.at(-1) ?? keepUnpaired(findRightNeighbor(group, cells))
       );

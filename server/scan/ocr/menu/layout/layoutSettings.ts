@@ -25,6 +25,8 @@ export const MIN_ITEM_NUMBER_COUNT = 3;
 
 /** Perspective and careless typesetting move a price up to this far from the row of its name. */
 export const MAX_ROW_OFFSET = 1;
+/** Relative to its price, so that a large heading does not reach the row below it. */
+export const MAX_ROW_HEIGHT = 2;
 /** The costs of a pairing are added to its row offset. */
 export const DESCRIPTION_COST = 0.4;
 export const UNPAIRED_COST = 1.5;

@@ -1,9 +1,9 @@
-import { minBy } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 
 import { getCenterX, getCenterY, getRight } from '@core/price/boxes';
 
 import { isDescription } from './isDescription';
-import { DESCRIPTION_COST, MAX_ROW_OFFSET, UNPAIRED_COST } from './layoutSettings';
+import { DESCRIPTION_COST, MAX_ROW_HEIGHT, MAX_ROW_OFFSET, UNPAIRED_COST } from './layoutSettings';
 import { type Boxed, isSameRow } from '../boxGeometry';
 import type { MenuLine } from '../MenuEntry';
 
@@ -14,10 +14,8 @@ interface Pairing {
 }
 
 function getRowOffset(price: Boxed, line: Boxed): number {
-  return (
-    Math.abs(getCenterY(price.box) - getCenterY(line.box)) /
-    Math.max(price.box.height, line.box.height)
-  );
+  const rowHeight = clamp(line.box.height, price.box.height, MAX_ROW_HEIGHT * price.box.height);
+  return Math.abs(getCenterY(price.box) - getCenterY(line.box)) / rowHeight;
 }
 
 /** Returns the lines left of `price` that no other line or price separates from it. */

@@ -5,6 +5,7 @@ import { showToast } from '~/shared/ui';
 
 import { createBrowserOcrEngine } from './createBrowserOcrEngine';
 import { createBrowserPhotoStore } from './createBrowserPhotoStore';
+import { emulateFontScale } from './emulateFontScale';
 import { emulatePhoneCamera } from './emulatePhoneCamera';
 import { loadBrowserFonts } from './loadBrowserFonts';
 import { openBrowserDatabase } from './openBrowserDatabase';
@@ -19,6 +20,7 @@ async function downloadCsvFile(fileName: string, content: string): Promise<void>
 
 /** Builds the stand-ins for the services that only a phone has. */
 export async function createBrowserServices(apiClient: AxiosInstance): Promise<DeviceServices> {
+  emulateFontScale();
   emulatePhoneCamera();
   preventToolbarFocus();
   const [database, photoStore] = await Promise.all([

@@ -48,6 +48,13 @@
         height: 100% !important;
         max-height: none !important;
       }
+      /* A toast shows above modals, as on a phone. Its ancestors must form no stacking context. */
+      #root :has([data-testid='toastAnimatedContainer']) {
+        z-index: auto;
+      }
+      #root [data-testid='toastAnimatedContainer'] {
+        z-index: 1000;
+      }
       [data-presentation] :focus,
       input:focus {
         outline: none;

@@ -5,7 +5,9 @@ import { TYPOGRAPHY } from '../../src/shared/theme/typography';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Outlasts the app's transitions and the layout passes after a resize. */
-const SETTLE_TIME_MS = 400;
+const SETTLE_FRAME_COUNT = 24;
+/** In em. */
+const INTER_X_HEIGHT = 0.546;
 
 const DEFAULT_VARIANT = {
   name: 'light',
@@ -23,14 +25,29 @@ const VARIANTS = [
   { ...DEFAULT_VARIANT, name: 'large-text', textScale: 2 },
 ];
 
-/** Approximates the system text size, which a browser does not have. */
+/** `font-size-adjust` also scales text whose size is an inline style, as a phone does. */
+function createTextScaleRule(selector, { lineHeight, maxScale }, textScale) {
+  const scale = Math.min(textScale, maxScale);
+  return `body ${selector} { font-size-adjust: ${INTER_X_HEIGHT * scale} !important; line-height: ${lineHeight * scale}px }`;
+}
+
+/** Approximates the system text size. A `maxFontSizeMultiplier` on a single element is ignored. */
 function createTextScaleCss(textScale) {
   if (textScale === 1) return '';
-  const rules = Object.entries(TYPOGRAPHY).map(([name, { fontSize, lineHeight, maxScale }]) => {
-    const scale = Math.min(textScale, maxScale);
-    return `body .text-${name} { font-size: ${fontSize * scale}px; line-height: ${lineHeight * scale}px }`;
-  });
-  return rules.join('\n');
+  return [
+    `body { --font-scale: ${textScale} }`,
+    createTextScaleRule('input', TYPOGRAPHY.amount, textScale),
+    ...Object.entries(TYPOGRAPHY).map(([name, style]) =>
+      createTextScaleRule(`.text-${name}`, style, textScale)
+    ),
+  ].join('\n');
+}
+
+/** Counts frames instead of milliseconds, so that a loaded machine still finishes each layout pass. */
+function waitForLayout(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  }, SETTLE_FRAME_COUNT);
 }
 
 async function applyVariant(page: Page, { colorScheme, locale, width, height, textScale }) {
@@ -43,10 +60,11 @@ async function applyVariant(page: Page, { colorScheme, locale, width, height, te
       document.adoptedStyleSheets = [styleSheet];
       Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
       window.dispatchEvent(new Event('languagechange'));
+      visualViewport.dispatchEvent(new Event('resize'));
     },
     [locale, createTextScaleCss(textScale)]
   );
-  await page.waitForTimeout(SETTLE_TIME_MS);
+  await waitForLayout(page);
 }
 
 /** Saves the current screen in each variant, and all variants side by side as `<stateName>.png`. */

@@ -4,7 +4,8 @@ import { layOutChips } from '../model/photo/layOutChips';
 
 describe('layOutChips', () => {
   function getChipPositions(...priceBoxes) {
-    const chips = priceBoxes.map((box) => ({
+    const chips = priceBoxes.map(({ labelBox, ...box }) => ({
+      labelBox,
       priceBox: { x: 100, y: 100, width: 30, height: 10, ...box },
       size: { width: 50, height: 20 },
     }));
@@ -17,18 +18,28 @@ describe('layOutChips', () => {
   });
 
   it('puts a chip beside a price that is wider', () => {
-    expect(getChipPositions({ width: 120 })).toEqual([[220, 95]]);
+    expect(getChipPositions({ width: 120 })).toEqual([[222, 95]]);
   });
 
   it("puts a chip before a wide price at the photo's right edge", () => {
-    expect(getChipPositions({ x: 170, width: 120 })).toEqual([[120, 95]]);
+    expect(getChipPositions({ x: 170, width: 120 })).toEqual([[118, 95]]);
   });
 
   it('does not put a chip on the price in the next column', () => {
     expect(getChipPositions({ x: 0, width: 70 }, { x: 90, width: 70 })).toEqual([
       [10, 95],
-      [160, 95],
+      [162, 95],
     ]);
+  });
+
+  it('puts a chip above a large price that leaves no room beside it', () => {
+    expect(getChipPositions({ width: 170, height: 50 })).toEqual([[246, 78]]);
+  });
+
+  it('does not put a chip beside the name in the next column', () => {
+    const nextColumn = { x: 260, labelBox: { x: 185, y: 100, width: 50, height: 10 } };
+
+    expect(getChipPositions({ x: 70, width: 60 }, nextColumn)[0]).toEqual([18, 95]);
   });
 
   it('keeps a chip inside the photo', () => {

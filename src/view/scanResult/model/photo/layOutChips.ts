@@ -12,10 +12,24 @@ import {
 import type { Size } from '~/shared/ui';
 
 const EDGE_MARGIN = 4;
+const PRICE_GAP = 2;
+/** Nearer to another item's label, a chip would be read as that item's price. */
+const MIN_LABEL_DISTANCE = 8;
 
 interface Chip {
   priceBox: BoundingBox;
+  labelBox?: BoundingBox | null;
   size: Size;
+}
+
+function isFrameFree(frame: BoundingBox, chip: Chip, allChips: Chip[]): boolean {
+  const isNearLabel = (other: Chip): boolean =>
+    other !== chip &&
+    !!other.labelBox &&
+    getBoxDistance(frame, other.labelBox) < MIN_LABEL_DISTANCE;
+  return allChips.every(
+    (other) => getBoxDistance(frame, other.priceBox) > 0 && !isNearLabel(other)
+  );
 }
 
 /** A chip would hide only some digits of a wider price, so it goes to a free side of one. */
@@ -25,11 +39,15 @@ function getPreferredFrame(chip: Chip, allChips: Chip[], bounds: BoundingBox): B
   const centeredFrame = { ...size, x: getCenterX(priceBox) - size.width / 2, y };
   if (priceBox.width <= size.width) return centeredFrame;
 
-  const isFree = (frame: BoundingBox): boolean =>
-    containsCenter(bounds, frame) &&
-    allChips.every((other) => other === chip || getBoxDistance(frame, other.priceBox) > 0);
-  const sideFrames = [getRight(priceBox), priceBox.x - size.width].map((x) => ({ ...size, x, y }));
-  return sideFrames.find(isFree) ?? centeredFrame;
+  const rightFrame = { ...size, x: getRight(priceBox) + PRICE_GAP, y };
+  const leftFrame = { ...size, x: priceBox.x - PRICE_GAP - size.width, y };
+  const topFrame = { ...rightFrame, y: priceBox.y - PRICE_GAP - size.height };
+  // Above a price in small print, a chip would be read as part of the previous line.
+  const frames =
+    priceBox.height > size.height ? [rightFrame, topFrame, leftFrame] : [rightFrame, leftFrame];
+  return (
+    frames.find((frame) => isFrameFree(clampFrame(frame, bounds), chip, allChips)) ?? centeredFrame
+  );
 }
 
 function clampFrame({ x, y, width, height }: BoundingBox, bounds: BoundingBox): BoundingBox {

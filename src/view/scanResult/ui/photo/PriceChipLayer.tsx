@@ -26,13 +26,14 @@ export function PriceChipLayer({
   const { kind, items } = useOpenScan().scan;
   const formatPrices = usePriceFormatter();
 
-  const chips = items.flatMap(({ id, amount, priceBoundingBox }, index) => {
+  const chips = items.flatMap(({ id, amount, priceBoundingBox, labelBoundingBox }, index) => {
     const { price, originalPrice } = formatPrices(amount);
     if (!priceBoundingBox || originalPrice === null) return [];
 
     const props = { price, size: kind === 'tag' && index === 0 ? 'medium' : 'small' } as const;
     const size = measurePriceChip(price, props.size, fontScale);
-    return { id, props, size, priceBox: scaleBox(priceBoundingBox, photoSize) };
+    const labelBox = labelBoundingBox && scaleBox(labelBoundingBox, photoSize);
+    return { id, props, size, labelBox, priceBox: scaleBox(priceBoundingBox, photoSize) };
   });
 
   // The list repeats every price, so screen readers skip the chips.

@@ -80,7 +80,7 @@ test('no rates yet', async ({ page }) => {
 test('permission request and denied', async ({ page, context }) => {
   await context.clearPermissions();
   await openLive(page);
-  await page.getByText('Nothing leaves your phone').waitFor();
+  await page.getByText('No image leaves your phone').waitFor();
   await captureState(page, 'live-permission-request');
 
   // Chromium denies every permission that is not listed.

@@ -178,7 +178,7 @@ describe('Live sessions', () => {
 
   it.each([
     ['Camera access is off', { permissionStatus: 'denied' }],
-    ['Nothing leaves your phone', { permissionStatus: 'undetermined' }],
+    ['No image leaves your phone', { permissionStatus: 'undetermined' }],
     ['The scanner stopped', { mountError: { message: 'Camera in use' } }],
   ])('counts no session that ends at "%s"', async (expectedText, cameraState) => {
     Object.assign(fakeCamera, cameraState);

@@ -25,7 +25,7 @@ export function ConfirmDialog({
       <ScrollView
         className="bg-black/60"
         contentContainerClassName="grow justify-center px-6 py-16">
-        <Card role="alertdialog" className="gap-2 p-5">
+        <Card role="alertdialog" className="gap-2 border border-border p-5">
           <Text role="heading" variant="heading">
             {title}
           </Text>

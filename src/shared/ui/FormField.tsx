@@ -50,7 +50,7 @@ export function FormField({
           <Text aria-hidden variant="caption" color="foreground-secondary">
             {label}
           </Text>
-          <View className="min-h-7 flex-row items-center">
+          <View className="min-h-7 flex-row flex-wrap content-center items-center">
             <Text variant="subheading">{prefix}</Text>
             <Input
               ref={inputRef}
@@ -60,7 +60,11 @@ export function FormField({
               // A number is as wide as its text, so that its unit follows it directly.
               style={
                 type === 'decimal'
-                  ? { width: naturalWidth + CARET_WIDTH, flexShrink: 1 }
+                  ? {
+                      width: naturalWidth + CARET_WIDTH,
+                      flexShrink: 1,
+                      fontVariant: ['tabular-nums'],
+                    }
                   : { flex: 1 }
               }
               onFocus={() => setIsFocused(true)}

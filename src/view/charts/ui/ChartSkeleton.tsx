@@ -13,7 +13,7 @@ export function ChartSkeleton(): ReactNode {
     <View className="grow justify-between gap-6">
       <SkeletonBlock className="h-[22px] w-40" />
       <Skeleton>
-        <Svg width="100%" height={176} viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Svg width="100%" height={144} viewBox="0 0 100 100" preserveAspectRatio="none">
           <Path d={AREA_PATH} fill={colors['surface-subtle']} />
         </Svg>
         <View className="flex-row justify-around pb-1 pt-3">

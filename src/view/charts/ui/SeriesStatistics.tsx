@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,9 +19,7 @@ export function SeriesStatistics({ summary }: { summary?: SeriesSummary }): Reac
   const max = summary && formatPoint(summary.max);
   const change = summary && {
     value: formatPercentChange(summary.changePercent, locale),
-    detail: t('charts.inDays', {
-      count: dayjs(summary.latest.date).diff(summary.first.date, 'day'),
-    }),
+    detail: t('charts.fromRate', { rate: formatPoint(summary.first).rate }),
     color: getChangeAppearance(summary.changePercent).color,
   };
   return (

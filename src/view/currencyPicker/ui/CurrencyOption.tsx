@@ -4,12 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { getCurrencyName } from '@core/currency/currencyNames';
 import { Flag } from '~/entity/currency';
+import { useIsNarrowWindow } from '~/shared/lib/useIsNarrowWindow';
 import { AmountText, Icon, Text } from '~/shared/ui';
 
 interface CurrencyOptionProps {
   code: string;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** Omitted in a narrow window, where the name needs the width. */
   amountText?: string;
   onPress(): void;
 }
@@ -22,6 +24,7 @@ export function CurrencyOption({
   onPress,
 }: CurrencyOptionProps): ReactNode {
   const { i18n } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       role={role}
@@ -33,11 +36,11 @@ export function CurrencyOption({
         <Text variant="body-strong" numberOfLines={1}>
           {code}
         </Text>
-        <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+        <Text variant="caption" color="foreground-secondary" numberOfLines={2}>
           {getCurrencyName(code, i18n.language)}
         </Text>
       </View>
-      {amountText !== undefined && (
+      {amountText !== undefined && !isNarrow && (
         <View className="max-w-[38%]">
           <AmountText variant="caption" color="foreground-secondary">
             {amountText}

@@ -47,6 +47,15 @@ it('reads the fixed rate in the direction that a booth prints', async () => {
   expect(await screen.findByText('$101.35')).toBeVisible();
 });
 
+it('confirms a save with the currency that the rule applies to', async () => {
+  await renderEditor();
+  await fillField('Fee', '2');
+
+  await pressButton('Save rule');
+
+  expect(await screen.findByText('Rule saved for prices in JPY')).toBeOnTheScreen();
+});
+
 it('reopens a fixed rate as it was typed', async () => {
   const services = await renderEditor();
   await fillField('Fixed rate (optional)', '148');

@@ -9,6 +9,7 @@ import { getRuleParameters, type CustomRule, type CustomRuleInput } from '@core/
 import { useLocale } from '~/shared/i18n';
 import { createId } from '~/shared/lib/createId';
 import { navigateBack } from '~/shared/lib/navigateBack';
+import { showToast } from '~/shared/ui';
 
 import { createRuleFormSchema, getRuleFormValues, type RuleFormValues } from './ruleForm';
 import { useCreateBlankRule } from './useCreateBlankRule';
@@ -71,6 +72,11 @@ export function useRuleEditor(
     );
   }
 
+  function confirmSave(): void {
+    showToast({ message: t('rules.saved', { code: values.from }) });
+    setIsSaved(true);
+  }
+
   return {
     control: form.control,
     values,
@@ -82,6 +88,6 @@ export function useRuleEditor(
     flipRate: () =>
       form.setValue('isFixedRateInverted', !values.isFixedRateInverted, { shouldDirty: true }),
     setIsActive: (isActive) => form.setValue('isActive', isActive, { shouldDirty: true }),
-    submitRule: form.handleSubmit((input) => saveRule({ ...input, id }, () => setIsSaved(true))),
+    submitRule: form.handleSubmit((input) => saveRule({ ...input, id }, confirmSave)),
   };
 }

@@ -89,7 +89,7 @@ it('loads a saved conversion into Convert', async () => {
   await renderHistoryWithTwoEntries();
   await pressButton(/EUR to USD/);
 
-  await pressButton('Load into Convert');
+  await pressButton('Open in Convert');
 
   expect(await screen.findByText('£9.38')).toBeOnTheScreen();
 });

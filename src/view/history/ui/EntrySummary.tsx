@@ -29,7 +29,7 @@ export function EntrySummary({ entry }: { entry: HistoryListEntry }): ReactNode 
     <View className="flex-row items-center gap-3 px-4 py-3">
       <IconTile icon={ENTRY_ICONS[type]} size="medium" />
       <View className="flex-1">
-        <Text variant="body-strong" numberOfLines={1}>
+        <Text variant="body-strong" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" color="foreground-secondary" numberOfLines={3}>

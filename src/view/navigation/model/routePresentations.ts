@@ -24,7 +24,7 @@ export const ROUTE_PRESENTATIONS: Record<string, NativeStackNavigationOptions> =
   paywall: FULL_SCREEN_MODAL,
   'photo-viewer': FULL_SCREEN_MODAL,
   'cost-breakdown': createSheetOptions(0.68),
-  'currency-menu': createSheetOptions(0.45),
+  'currency-menu': createSheetOptions(0.52),
   'line-editor': createSheetOptions(0.62),
   'rule-editor': createSheetOptions(0.88),
 };

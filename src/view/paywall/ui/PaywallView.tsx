@@ -7,10 +7,12 @@ import { useEntitlement } from '~/entity/entitlement';
 import { paywall } from '~/feature/featureGate';
 import { useRestorePurchases } from '~/feature/purchase';
 import { useAnnouncement } from '~/shared/lib/useAnnouncement';
+import { useIsShortWindow } from '~/shared/lib/useIsShortWindow';
 import { Button, Screen, ScreenScrollView, StackHeader } from '~/shared/ui';
 
 import { BenefitList } from './BenefitList';
 import { PaywallHero } from './PaywallHero';
+import { PaywallIllustration } from './PaywallIllustration';
 import { PlanSection } from './PlanSection';
 
 export function PaywallView(): ReactNode {
@@ -19,8 +21,11 @@ export function PaywallView(): ReactNode {
   const { feature: linkedFeature } = useLocalSearchParams();
   const { isPro } = useEntitlement();
   const restoration = useRestorePurchases();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(isPro ? t('paywall.purchasedTitle') : undefined);
 
+  // In a short window the illustration would push the plans and their button off the screen.
+  const hasIllustration = isPro || !isShortWindow;
   const feature = isFeature(linkedFeature) ? linkedFeature : (input ?? null);
   const offer = feature
     ? t(`paywall.leads.${feature}`, { limit: FREE_LIMITS[feature] })
@@ -39,6 +44,7 @@ export function PaywallView(): ReactNode {
     <Screen>
       <StackHeader title={null} exitType="close" accessory={!isPro && restoreButton} />
       <ScreenScrollView>
+        {hasIllustration && <PaywallIllustration />}
         {isPro ? (
           <PaywallHero
             title={t('paywall.purchasedTitle')}

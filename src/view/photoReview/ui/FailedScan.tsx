@@ -32,13 +32,13 @@ export function FailedScan({ failure, onRetry }: FailedScanProps): ReactNode {
         <Button
           label={t('scan.useLive')}
           tone={recovery ? 'neutral' : 'primary'}
-          className="flex-1"
+          className="max-w-full grow"
           onPress={() => router.dismissTo('/scan?mode=live')}
         />
         {recovery === 'retry' && (
-          <Button label={t('common.tryAgain')} className="flex-1" onPress={onRetry} />
+          <Button label={t('common.tryAgain')} className="max-w-full grow" onPress={onRetry} />
         )}
-        {recovery === 'retake' && <RetakeButton tone="primary" className="flex-1" />}
+        {recovery === 'retake' && <RetakeButton tone="primary" className="max-w-full grow" />}
       </ActionBar>
     </>
   );

@@ -7,15 +7,26 @@ import { ScanBrackets } from '~/shared/ui';
 
 import { ScanLine } from './ScanLine';
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 interface ReviewedPhotoProps {
   uri: string;
   isScanning: boolean;
 }
 
+/** The whole photo, over a dimmed and blurred copy that fills the rest of the card. */
 export function ReviewedPhoto({ uri, isScanning }: ReviewedPhotoProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-48 grow overflow-hidden rounded-card bg-brand">
+    <View className="min-h-48 grow overflow-hidden rounded-card bg-black">
+      <View aria-hidden className="absolute inset-0 opacity-40">
+        <Image
+          source={uri}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <Image
         alt={t('scan.yourPhoto')}
         source={uri}

@@ -147,6 +147,6 @@ it.each(['/scan-result', '/order?id=constructor', '/line-editor?id=1&id=2', '/ph
   async (path) => {
     await renderApp(path);
 
-    expect(await screen.findByText('This scan is no longer here')).toBeVisible();
+    expect(await screen.findByText('Scan not found')).toBeVisible();
   }
 );

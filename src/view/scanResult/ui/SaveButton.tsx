@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button } from '~/shared/ui';
+import { useIsNarrowWindow } from '~/shared/lib/useIsNarrowWindow';
+import { Button, IconButton } from '~/shared/ui';
 
 import { useOpenScan } from '../model/ScanContext';
 import { useSaveScan } from '../model/useSaveScan';
 
 interface SaveButtonProps {
-  /** Draws a short, quiet button beside the screen's main action. */
+  /** Draws a short, quiet button beside the screen's main action; in a narrow window, its icon. */
   isSecondary?: boolean;
   className: string;
 }
@@ -16,12 +18,28 @@ export function SaveButton({ isSecondary = false, className }: SaveButtonProps):
   const { t } = useTranslation();
   const { isSaved, hasRecord } = useOpenScan();
   const { isSaving, saveOpenScan } = useSaveScan();
+  const isNarrow = useIsNarrowWindow();
   const fullLabel = hasRecord ? t('result.saveChanges') : t('result.saveToHistory');
-  const label = isSecondary ? t('common.save') : fullLabel;
+  const actionLabel = isSecondary ? t('common.save') : fullLabel;
+  const label = isSaved ? t('result.saved') : actionLabel;
   const icon = isSaved ? 'checkmark' : 'bookmark-outline';
+
+  if (isSecondary && isNarrow) {
+    return (
+      <View className="justify-center">
+        <IconButton
+          label={label}
+          icon={icon}
+          tone="subtle"
+          isDisabled={isSaving}
+          onPress={saveOpenScan}
+        />
+      </View>
+    );
+  }
   return (
     <Button
-      label={isSaved ? t('result.saved') : label}
+      label={label}
       icon={isSecondary ? undefined : icon}
       tone={isSecondary || isSaved ? 'subtle' : 'primary'}
       isLoading={isSaving}

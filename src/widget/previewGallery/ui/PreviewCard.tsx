@@ -1,16 +1,28 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '~/shared/ui';
+import { useEntitlement } from '~/entity/entitlement';
+import { ProBadge } from '~/feature/featureGate';
+import { Badge, Card, Text } from '~/shared/ui';
 
 interface PreviewCardProps {
   title: string;
   description: string;
-  badge: ReactNode;
+  /** Selects the badge, which only free users see. */
+  isFree?: boolean;
   children: ReactNode;
 }
 
-export function PreviewCard({ title, description, badge, children }: PreviewCardProps): ReactNode {
+export function PreviewCard({
+  title,
+  description,
+  isFree = false,
+  children,
+}: PreviewCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { isPro } = useEntitlement();
+  const badge = isFree ? <Badge label={t('common.free')} /> : <ProBadge />;
   return (
     <Card>
       <View className="items-center bg-brand py-4">{children}</View>
@@ -19,7 +31,7 @@ export function PreviewCard({ title, description, badge, children }: PreviewCard
           <Text role="heading" variant="body-strong">
             {title}
           </Text>
-          {badge}
+          {!isPro && badge}
         </View>
         <Text variant="caption" color="foreground-secondary">
           {description}

@@ -28,7 +28,7 @@ export function RateChart({ pair, summary }: RateChartProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={description} className="grow pt-8">
-      <View className="min-h-44 grow flex-row gap-3">
+      <View className="min-h-36 grow flex-row gap-3">
         <View className="flex-1" onLayout={({ nativeEvent }) => setPlotSize(nativeEvent.layout)}>
           {geometry && <ChartLine geometry={geometry} />}
           {geometry && <Crosshair geometry={geometry} />}

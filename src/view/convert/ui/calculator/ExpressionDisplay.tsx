@@ -1,22 +1,26 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { formatExpression } from '@core/calculator/formatExpression';
 import { useLocale } from '~/shared/i18n';
 import { useAnnouncement } from '~/shared/lib/useAnnouncement';
+import { TYPOGRAPHY } from '~/shared/theme';
 import { Text } from '~/shared/ui';
 
 import { useConvertState } from '../../model/ConvertStateContext';
 import type { CalculatorState } from '../../model/getInputState';
 
 const MAX_FULL_SIZE_LENGTH = 17;
+/** Two lines at a `fontScale` of 1. */
+const MAX_HEIGHT = 50;
 
 /** A long expression gets smaller type, wraps between its numbers and scrolls to its last lines. */
 export function ExpressionDisplay({ expression, isSelected }: CalculatorState): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { status } = useConvertState();
+  const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const text = formatExpression(expression || '0', locale);
 
@@ -31,7 +35,10 @@ export function ExpressionDisplay({ expression, isSelected }: CalculatorState): 
       <ScrollView
         ref={scrollViewRef}
         alwaysBounceVertical={false}
-        className="max-h-[50px] grow-0"
+        style={{
+          flexGrow: 0,
+          maxHeight: MAX_HEIGHT * Math.min(fontScale, TYPOGRAPHY.subheading.maxScale),
+        }}
         contentContainerClassName="flex-row items-end justify-end gap-0.5 pr-1"
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
         <View

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsShortWindow } from '~/shared/lib/useIsShortWindow';
 
 import { CalculatorKey } from './CalculatorKey';
 
@@ -11,15 +13,13 @@ const KEY_ROWS = [
   ['.', '0', 'backspace', '%'],
 ];
 
-/** Below this window height, full-size keys leave no room for the base row and one result. */
-const COMPACT_WINDOW_HEIGHT = 740;
-
+/** In a short window the keys shrink, to leave room for the base row and one result. */
 export function Keypad({ onKeyPress }: { onKeyPress(key: string): void }): ReactNode {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="gap-1.5">
       {KEY_ROWS.map((keys) => (
-        <View key={keys[0]} className={`flex-row gap-1.5 ${isCompact ? 'h-10' : 'h-[50px]'}`}>
+        <View key={keys[0]} className={`flex-row gap-1.5 ${isShortWindow ? 'h-10' : 'h-[50px]'}`}>
           {keys.map((key) => (
             <CalculatorKey key={key} keyName={key} onPress={() => onKeyPress(key)} />
           ))}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Flag } from '~/entity/currency';
+import { useIsNarrowWindow } from '~/shared/lib/useIsNarrowWindow';
 import { DragHandle, Text } from '~/shared/ui';
 
 import { CurrencyLabel } from './CurrencyLabel';
@@ -11,9 +12,6 @@ import { RowAmount } from './RowAmount';
 import { RowPayment } from './RowPayment';
 import type { FavoriteRow } from '../../model/useFavoriteRows';
 import type { RowActions } from '../../model/useRowActions';
-
-/** On a narrower screen, or with large text, "You pay" gets a line of its own. */
-const MIN_WIDTH_FOR_INLINE_BADGE = 340;
 
 interface CurrencyRowProps {
   row: FavoriteRow;
@@ -30,8 +28,8 @@ export function CurrencyRow({
 }: CurrencyRowProps): ReactNode {
   const { t } = useTranslation();
   const { code, hasRate, oldRateDate } = row;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE;
+  // In a narrow window "You pay" gets a line of its own.
+  const isNarrow = useIsNarrowWindow();
 
   function handlePress(): void {
     if (hasRate) actions.selectRow(code);

@@ -46,7 +46,7 @@ export function EditableTitle(): ReactNode {
       <Text variant="subheading" numberOfLines={1} className="shrink">
         {title}
       </Text>
-      <Icon name="pencil" size={14} color="foreground-secondary" />
+      <Icon name="create-outline" size={16} color="foreground-secondary" />
     </PressableScale>
   );
 }

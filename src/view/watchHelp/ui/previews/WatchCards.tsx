@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
-import { ProBadge } from '~/feature/featureGate';
 import { NoRatesMessage } from '~/feature/rateRefresh';
-import { Badge, ListRow, ListSection } from '~/shared/ui';
+import { ListRow, ListSection } from '~/shared/ui';
 import { PreviewCard } from '~/widget/previewGallery';
 
 import { QuickConvertPreview } from './QuickConvertPreview';
@@ -17,29 +16,20 @@ export function WatchCards({ snapshot }: { snapshot: WidgetSnapshot }): ReactNod
   const [pair] = snapshot.pairs;
   if (!pair) return <NoRatesMessage />;
 
-  const proBadge = snapshot.isPro ? (
-    <Badge icon="checkmark" label={t('common.pro')} />
-  ) : (
-    <ProBadge />
-  );
   return (
     <>
       <PreviewCard
         title={t('widgets.names.quickConvert')}
-        description={t('watch.descriptions.quickConvert')}
-        badge={proBadge}>
+        description={t('watch.descriptions.quickConvert')}>
         <QuickConvertPreview pair={pair} />
       </PreviewCard>
       <PreviewCard
         title={t('widgets.names.rate')}
         description={t('watch.descriptions.rate')}
-        badge={<Badge label={t('watch.free')} />}>
+        isFree>
         <RatePreview pair={pair} />
       </PreviewCard>
-      <PreviewCard
-        title={t('watch.names.trend')}
-        description={t('watch.descriptions.trend')}
-        badge={proBadge}>
+      <PreviewCard title={t('watch.names.trend')} description={t('watch.descriptions.trend')}>
         <TrendPreview pair={pair} />
       </PreviewCard>
       <ListSection>

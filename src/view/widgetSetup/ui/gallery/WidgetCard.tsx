@@ -7,7 +7,6 @@ import { layOutWidget } from '@core/widget/layout/layOutWidget';
 import { WIDGET_RADIUS } from '@core/widget/layout/widgetLayout';
 import { WIDGET_SIZES, WIDGETS, type WidgetKind } from '@core/widget/widgetCatalog';
 import type { WidgetSnapshot } from '@core/widget/widgetSnapshot';
-import { ProBadge } from '~/feature/featureGate';
 import { useNow } from '~/shared/lib/useNow';
 import { SCREEN_MARGIN } from '~/shared/theme';
 import { PreviewCard } from '~/widget/previewGallery';
@@ -41,7 +40,7 @@ export function WidgetCard({ kind, snapshot }: WidgetCardProps): ReactNode {
     <PreviewCard
       title={t(`widgets.names.${kind}`)}
       description={t(`widgets.descriptions.${kind}`)}
-      badge={!isFree && !snapshot.isPro && <ProBadge />}>
+      isFree={isFree}>
       <View className="bg-surface" style={{ ...frame, borderRadius: WIDGET_RADIUS }}>
         <PreviewNode node={root} onKeyPress={pressKey} />
       </View>

@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatPairTitle, parsePairCode } from '@core/currency/currencyPair';
 import { PairFlags } from '~/entity/currency';
+import { useIsNarrowWindow } from '~/shared/lib/useIsNarrowWindow';
 import { AmountText, Card, DragHandle, IconButton, NumberBadge } from '~/shared/ui';
 
 import type { PairList } from '../../model/usePairList';
-
-const MIN_SCREEN_WIDTH_FOR_FLAGS = 360;
 
 export function PairRow({ pairCode, list }: { pairCode: string; list: PairList }): ReactNode {
   const { t } = useTranslation();
   const pair = parsePairCode(pairCode);
   const title = formatPairTitle(pair);
-  const showsFlags = useWindowDimensions().width >= MIN_SCREEN_WIDTH_FOR_FLAGS;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card className="flex-row items-center py-2 pl-9 pr-1">
       <NumberBadge number={list.pairCodes.indexOf(pairCode) + 1} />
       <View className="flex-1 flex-row items-center gap-2.5 pl-3">
-        {showsFlags && <PairFlags pair={pair} />}
+        {!isNarrow && <PairFlags pair={pair} />}
         <AmountText align="left">{title}</AmountText>
       </View>
       <IconButton

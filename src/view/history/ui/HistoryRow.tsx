@@ -54,7 +54,6 @@ export function HistoryRow({ entry, onDelete }: HistoryRowProps): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPressIn={isOpen ? () => swipeableRef.current?.close() : undefined}
         onPress={isOpen ? undefined : openDetail}
         className="bg-surface active:bg-surface-subtle">
         <EntrySummary entry={entry} />

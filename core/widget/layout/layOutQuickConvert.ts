@@ -43,7 +43,7 @@ function createAmounts(
 }
 
 function createRow(children: WidgetNode[]): StackNode {
-  return { type: 'row', width: 'fill', children };
+  return { type: 'row', width: 'fill', gap: 4, children };
 }
 
 export function layOutQuickConvert(context: LayoutContext): WidgetLayout {

@@ -10,11 +10,11 @@ interface PaywallHeroProps {
 
 export function PaywallHero({ title, subtitle }: PaywallHeroProps): ReactNode {
   return (
-    <View className="items-center gap-1">
+    <View className="gap-1">
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text color="foreground-secondary" className="max-w-[340px] text-center">
+      <Text color="foreground-secondary" className="px-2 text-center">
         {subtitle}
       </Text>
     </View>

@@ -36,11 +36,13 @@ export function detectCurrency(
   const evidence = [...symbolEvidence, ...findContextEvidence(lines.join('\n'))];
 
   const tiedCodes = findLeadingCodes(evidence, TIE_MARGIN);
+  if (currencyHint && tiedCodes.includes(currencyHint)) return currencyHint;
+
   const bestCodes = findLeadingCodes(evidence, 0);
-  const preferredCodes = [
-    currencyHint,
+  const preferredCode = [
     ...getDefaultCodes(symbolEvidence[0]?.currencyCodes),
     ...(bestCodes.length === 1 ? bestCodes : []),
-  ];
-  return preferredCodes.find((code) => code && tiedCodes.includes(code)) ?? null;
+  ].find((code) => tiedCodes.includes(code));
+  // Weak evidence against a symbol's usual meaning, such as "Toronto" beside `$`, decides nothing.
+  return preferredCode && bestCodes.includes(preferredCode) ? preferredCode : null;
 }

@@ -3,6 +3,7 @@
  * are no dish names, because restaurants abroad print those too.
  */
 export const LANGUAGE_WORDS: Record<string, string[]> = {
+  'AUD CAD INR MYR NZD SGD': ['gst'],
   'EUR CHF': [
     'mwst, rechnung, quittung, kassenbon, summe, betrag, rückgeld, vielen dank, tisch, preis',
     'angebot, statt, grundpreis, getränke, speisen, mit, und, oder, vom',

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 import { useFittedText } from './useFittedText';
@@ -24,21 +23,22 @@ export function AmountText({
 }: AmountTextProps): ReactNode {
   const { naturalWidth, lineHeight, fontSize, onLayout } = useFittedText(children, variant);
   return (
-    <View className="max-w-full shrink" style={{ width: naturalWidth }} onLayout={onLayout}>
-      <Text
-        variant={variant}
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={{
-          fontSize,
-          textAlign: align,
-          fontVariant: ['tabular-nums'],
-          minHeight: lineHeight + HEIGHT_TOLERANCE,
-          marginBottom: -HEIGHT_TOLERANCE,
-        }}>
-        {children}
-      </Text>
-    </View>
+    <Text
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      onLayout={onLayout}
+      className="max-w-full shrink"
+      style={{
+        width: naturalWidth,
+        fontSize,
+        textAlign: align,
+        fontVariant: ['tabular-nums'],
+        minHeight: lineHeight + HEIGHT_TOLERANCE,
+        marginBottom: -HEIGHT_TOLERANCE,
+      }}>
+      {children}
+    </Text>
   );
 }

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { getRow, openRowMenu, pressKeys } from '../support/convertPage';
+import { dragRowBelow } from '../support/dragRowBelow';
 import { openApp } from '../support/openApp';
 
 const FAVORITES = ['USD', 'EUR', 'JPY'];
@@ -62,15 +63,7 @@ test('the calculator leaves the base row and a result visible at 320 × 640', as
 });
 
 test('dragging a handle reorders the rows', async ({ page }) => {
-  await page.getByRole('button', { name: 'Reorder USD' }).hover();
-  const lastRowBox = await getRow(page, 'JPY').boundingBox();
-
-  await page.mouse.down();
-  await page.mouse.move(lastRowBox.x + 20, lastRowBox.y + lastRowBox.height, { steps: 30 });
-  await expect
-    .poll(async () => (await getRow(page, 'JPY').boundingBox()).y)
-    .toBeLessThan(lastRowBox.y);
-  await page.mouse.up();
+  await dragRowBelow(page, 'Reorder USD', 'Reorder JPY');
 
   await expect(page.getByTestId(/^row-/)).toHaveText([/^EUR/, /^JPY/, /^USD/]);
 });

@@ -16,6 +16,8 @@ function createTransformIgnorePatterns(packagePrefixes) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains memory from each file that renders the app.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 
 import { createTestServices } from './createTestServices';
@@ -22,4 +22,12 @@ export async function renderLive({ text, recognize, ...options } = {}) {
 /** Waits for as long as a running loop would need to capture more frames. */
 export function waitForFrameIntervals() {
   return act(() => delay(SEVERAL_FRAME_INTERVALS_MS));
+}
+
+export function findChip() {
+  return screen.findByRole('button', { name: CHIP_NAME });
+}
+
+export function queryCamera() {
+  return screen.queryByTestId('camera-preview', { includeHiddenElements: true });
 }
